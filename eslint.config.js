@@ -1,0 +1,88 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const jestPlugin = require('eslint-plugin-jest');
+const typescriptEslint = require('typescript-eslint');
+
+const testFiles = ['**/*.test.{ts,tsx}', 'test/**'];
+const shippedPaths = ['index.ts', 'src', 'modules'];
+const sharedLayers = ['src/store', 'src/setup-code', 'src/services', 'src/ui'];
+
+// Imports point one way: app -> features -> shared layers -> modules/relay.
+const importZones = [
+  { target: shippedPaths, from: ['dev', 'test', 'tools', 'benchmarks'] },
+  { target: 'modules', from: 'src' },
+  { target: sharedLayers, from: ['src/app', 'src/features'] },
+  { target: 'src/features', from: 'src/app' },
+  { target: 'src/setup-code', from: ['src/store', 'src/services', 'src/ui'] },
+  { target: ['src/app', 'src/features', 'src/store', 'src/ui'], from: 'src/services/device' },
+];
+
+const deviceLibraries = [
+  '@react-native-community/netinfo',
+  'expo-clipboard',
+  'expo-crypto',
+  'expo-file-system',
+  'expo-haptics',
+  'expo-image-picker',
+  'expo-local-authentication',
+  'expo-notifications',
+  'expo-secure-store',
+  'expo-symbols',
+  'react-native-vision-camera',
+];
+
+const deviceImports = [
+  ...deviceLibraries.map((name) => ({ name })),
+  { name: 'expo', importNames: ['requireNativeModule'] },
+  {
+    name: 'react-native',
+    importNames: ['ActionSheetIOS', 'Alert', 'AppState', 'Linking', 'Share'],
+  },
+].map((path) => ({
+  ...path,
+  message: 'Only src/services/device/ touches the hardware or the OS.',
+}));
+
+module.exports = defineConfig([
+  globalIgnores(['.build', '**/.expo', 'dist', 'ios']),
+  expoConfig,
+  {
+    rules: {
+      'import/order': ['error', { alphabetize: { order: 'asc' }, 'newlines-between': 'never' }],
+    },
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: testFiles,
+    extends: [typescriptEslint.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
+    },
+  },
+  {
+    files: ['index.ts', '{src,modules}/**/*.{ts,tsx}'],
+    ignores: [...testFiles, 'src/services/device/**'],
+    rules: {
+      'no-console': 'error',
+      'no-restricted-globals': ['error', '__DEV__'],
+      'no-restricted-imports': ['error', { paths: deviceImports, patterns: ['node:*'] }],
+    },
+  },
+  {
+    files: ['**/*.test.{ts,tsx}'],
+    extends: [jestPlugin.configs['flat/recommended']],
+    rules: { 'jest/expect-expect': ['error', { assertFunctionNames: ['expect', 'expect*'] }] },
+  },
+]);

@@ -1,0 +1,3 @@
+/** The SF Symbols that the app draws. */
+export type SymbolName =
+  'checkmark.circle.fill' | 'chevron.right' | 'gearshape' | 'qrcode.viewfinder';

@@ -1,0 +1,85 @@
+import { RelayClient, type DeviceState, type PressType } from '../../modules/relay';
+
+export interface SimulatedButton {
+  buttonId: string;
+  /** A serial that starts with "D" is a Flic Duo. */
+  serial: string;
+  batteryVoltage?: number;
+}
+
+export interface SimulatedPress {
+  buttonId: string;
+  type: PressType;
+  /** Greater than 0 for a press that the button buffered while it was disconnected. */
+  ageSeconds?: number;
+  buttonNumber?: number;
+}
+
+export interface ShownNotification {
+  id: string;
+  title: string;
+  body: string;
+  eventId?: string;
+  buttonId?: string;
+}
+
+/** The engine's interface, plus the `relay-harness` methods that simulate the hardware. */
+export class SimulatorClient extends RelayClient {
+  /** Adds a button that is already paired and connected. */
+  async addButton(button: SimulatedButton): Promise<void> {
+    await this.callMethod('addButton', button);
+  }
+
+  /** The current or next scan pairs `button`, or fails with `scannerErrorCode`. */
+  async holdButtonForPairing(
+    button: SimulatedButton & { scannerErrorCode?: number },
+  ): Promise<void> {
+    await this.callMethod('holdButtonForPairing', button);
+  }
+
+  async updateButton(changes: {
+    buttonId: string;
+    isInRange?: boolean;
+    batteryVoltage?: number;
+    isUnpaired?: boolean;
+  }): Promise<void> {
+    await this.callMethod('updateButton', changes);
+  }
+
+  /** Resolves when the SDK callback would return. */
+  async simulatePress(press: SimulatedPress): Promise<void> {
+    await this.callMethod('simulatePress', press);
+  }
+
+  async setBluetoothState(state: DeviceState['bluetoothState']): Promise<void> {
+    await this.callMethod('setBluetoothState', { state });
+  }
+
+  async setNetworkAvailable(isAvailable: boolean): Promise<void> {
+    await this.callMethod('setNetworkAvailable', { isAvailable });
+  }
+
+  async setSecret(key: string, value: string): Promise<void> {
+    await this.callMethod('setSecret', { key, value });
+  }
+
+  /** Resolves to the whole simulated keychain. */
+  async listSecrets(): Promise<Record<string, string>> {
+    return (await this.callMethod('listSecrets')) as Record<string, string>;
+  }
+
+  /** `relay-harness` only. */
+  async setKeychainLocked(isLocked: boolean): Promise<void> {
+    await this.callMethod('setKeychainLocked', { isLocked });
+  }
+
+  /** `relay-harness --manual-clock` only. It does not await the requests that become due. */
+  async advanceClock(seconds: number): Promise<void> {
+    await this.callMethod('advanceClock', { seconds });
+  }
+
+  /** `relay-harness` only. Resolves to every notification that this process has shown. */
+  async listNotifications(): Promise<ShownNotification[]> {
+    return (await this.callMethod('listNotifications')) as ShownNotification[];
+  }
+}
