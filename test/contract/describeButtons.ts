@@ -1,0 +1,156 @@
+import type { PairingState } from '../../modules/relay';
+import { waitUntil } from '../support/waitUntil';
+import { buttonId, serial, type RelayFixture } from './RelayFixture';
+
+export function describeButtons(fixture: RelayFixture) {
+  describe('device state', () => {
+    test('starts with Bluetooth on and no buttons', async () => {
+      expect(await fixture.relay.getDeviceState()).toEqual({
+        bluetoothState: 'poweredOn',
+        storageError: null,
+        buttons: [],
+      });
+    });
+
+    test('omits a paired button that is not in the configuration', async () => {
+      await fixture.relay.addButton({ buttonId, serial });
+
+      expect(await fixture.getButtonState()).toBeUndefined();
+    });
+  });
+
+  describe('a configured button', () => {
+    beforeEach(() => fixture.setUpButton());
+
+    test('is connected, with an empty queue', async () => {
+      expect(await fixture.getButtonState()).toEqual({
+        id: buttonId,
+        connectionState: 'connected',
+        isPairingLost: false,
+        batteryPercent: 100,
+        isBatteryLow: false,
+        lastSeenAt: expect.any(String),
+        pendingCount: 0,
+        waitReason: null,
+        nextAttemptAt: null,
+      });
+    });
+
+    test.each([
+      [3.2, 100, false],
+      [2.95, 71, false],
+      [2.8, 27, false],
+      [2.65, 14, false],
+      [2.6, 12, true],
+      [2.3, 3, true],
+      [2, 0, true],
+    ])('reports %d V as %d percent', async (batteryVoltage, batteryPercent, isBatteryLow) => {
+      await fixture.relay.updateButton({ buttonId, batteryVoltage });
+
+      expect(await fixture.getButtonState()).toMatchObject({ batteryPercent, isBatteryLow });
+    });
+
+    test('is connecting while it is out of range', async () => {
+      await fixture.relay.updateButton({ buttonId, isInRange: false });
+
+      expect(await fixture.getButtonState()).toMatchObject({ connectionState: 'connecting' });
+    });
+
+    test('is disconnected while Bluetooth is off', async () => {
+      await fixture.relay.setBluetoothState('poweredOff');
+
+      expect(await fixture.getButtonState()).toMatchObject({ connectionState: 'disconnected' });
+    });
+
+    test('reconnects when Bluetooth is on again', async () => {
+      await fixture.relay.setBluetoothState('poweredOff');
+      await fixture.relay.setBluetoothState('poweredOn');
+
+      expect(await fixture.getButtonState()).toMatchObject({ connectionState: 'connected' });
+    });
+
+    test('has lost its pairing after a factory reset', async () => {
+      await fixture.relay.updateButton({ buttonId, isUnpaired: true });
+
+      expect(await fixture.getButtonState()).toMatchObject({ isPairingLost: true });
+    });
+
+    test('has lost its pairing after forgetButton', async () => {
+      await fixture.relay.forgetButton(buttonId);
+
+      expect(await fixture.getButtonState()).toMatchObject({ isPairingLost: true });
+    });
+  });
+
+  describe('pairing', () => {
+    let states: PairingState[];
+    const waitForStep = (step: PairingState['step']) =>
+      waitUntil(() => states.find((state) => state.step === step));
+
+    beforeEach(() => {
+      states = [];
+      fixture.relay.subscribeToPairing((state) => states.push(state));
+    });
+
+    test('reports each step when a button is held during the scan', async () => {
+      await fixture.relay.startPairing();
+      await fixture.relay.holdButtonForPairing({ buttonId, serial });
+      await waitForStep('paired');
+
+      expect(states.map(({ step }) => step)).toEqual([
+        'searching',
+        'connecting',
+        'verifying',
+        'paired',
+      ]);
+    });
+
+    test('pairs a button that was held before the scan', async () => {
+      await fixture.relay.holdButtonForPairing({ buttonId, serial });
+      await fixture.relay.startPairing();
+
+      expect(await waitForStep('paired')).toEqual({ step: 'paired', buttonId, serial });
+    });
+
+    test('reports idle when the scan is stopped', async () => {
+      await fixture.relay.startPairing();
+      await fixture.relay.stopPairing();
+
+      expect(states).toEqual([{ step: 'searching' }, { step: 'idle' }]);
+    });
+
+    test('fails when Bluetooth is turned off during the scan', async () => {
+      await fixture.relay.startPairing();
+      await fixture.relay.setBluetoothState('poweredOff');
+
+      expect(await waitForStep('failed')).toMatchObject({ failure: 'bluetoothOff' });
+    });
+
+    test.each([
+      ['poweredOff', 'bluetoothOff'],
+      ['unauthorized', 'bluetoothUnauthorized'],
+      ['unsupported', 'bluetoothUnsupported'],
+    ] as const)('fails at once when Bluetooth is %s', async (bluetoothState, failure) => {
+      await fixture.relay.setBluetoothState(bluetoothState);
+      await fixture.relay.startPairing();
+
+      expect(states).toEqual([{ step: 'failed', failure }]);
+    });
+
+    test.each([
+      [3, 'staleSystemPairing'],
+      [4, 'pairingDeclined'],
+      [6, 'lockedToAnotherBrand'],
+      [9, 'verificationFailed'],
+      [10, 'connectedToAnotherDevice'],
+      [11, 'tooManyApps'],
+      [15, 'connectionFailed'],
+      [17, 'connectionLimitReached'],
+    ])('reports scanner error %d as %s', async (scannerErrorCode, failure) => {
+      await fixture.relay.startPairing();
+      await fixture.relay.holdButtonForPairing({ buttonId, serial, scannerErrorCode });
+
+      expect(await waitForStep('failed')).toMatchObject({ failure });
+    });
+  });
+}

@@ -1,0 +1,4 @@
+import { describeRelayContract } from '../contract/describeRelayContract';
+import { FakeRelay } from './FakeRelay';
+
+describeRelayContract(() => new FakeRelay());
