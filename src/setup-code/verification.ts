@@ -1,0 +1,101 @@
+import { SetupCodeError } from './SetupCodeError';
+import { normalizeEndpointUrl } from './endpointUrl';
+import { parsePayload, type Payload } from './payload';
+import { computeSignature } from './signature';
+import type { CurrentBinding, SetupCode, Verdict } from './types';
+
+const maxClockSkewSeconds = 300;
+
+/**
+ * Runs the checks that need no target button. It does not check the signature, so save a code
+ * only after `verifySetupCode` has accepted it.
+ */
+export function parseSetupCode(text: string, now: Date): Verdict {
+  return getVerdict(() => createSetupCode(parsePayload(text).payload, now));
+}
+
+/** Runs every check in order. `currentBinding` is null when the target button is unbound. */
+export function verifySetupCode(
+  text: string,
+  now: Date,
+  currentBinding: CurrentBinding | null,
+): Verdict {
+  return getVerdict(() => {
+    const { payload, canonicalJson } = parsePayload(text);
+    const setupCode = createSetupCode(payload, now);
+    if (currentBinding) checkRebind(payload, currentBinding);
+
+    const signingKey = currentBinding ? currentBinding.signingKey : payload.k;
+    if (payload.sig.toLowerCase() !== computeSignature(canonicalJson, signingKey)) {
+      const keyName = currentBinding ? "the previous code's k" : 'k';
+      throw new SetupCodeError(
+        'invalid_signature',
+        `sig is not the HMAC-SHA256 of the canonical JSON under ${keyName}`,
+      );
+    }
+    return setupCode;
+  });
+}
+
+/** Returns whether the button with `serial` may use `setupCode`. */
+export function matchesSerial({ targetSerial }: SetupCode, serial: string): boolean {
+  return targetSerial === null || targetSerial === serial.toUpperCase();
+}
+
+function getVerdict(runChecks: () => SetupCode): Verdict {
+  try {
+    return { isAccepted: true, setupCode: runChecks() };
+  } catch (error) {
+    if (!(error instanceof SetupCodeError)) throw error;
+    return { isAccepted: false, reason: error.reason, detail: error.message };
+  }
+}
+
+function createSetupCode(payload: Payload, now: Date): SetupCode {
+  const { host, url } = normalizeEndpointUrl(payload.url);
+  checkIssueTime(payload, now);
+  const serial = payload.bind.toUpperCase();
+  return {
+    providerId: payload.pid,
+    host,
+    bindingVersion: payload.ver,
+    eventsEnabled: {
+      single: payload.ev.includes('single'),
+      double: payload.ev.includes('double'),
+      hold: payload.ev.includes('hold'),
+    },
+    headers: (payload.headers ?? {}) as Record<string, string>,
+    tokenHeaderName: payload.token_header_name,
+    bodyTemplate: payload.body_template,
+    acceptRedirect: payload.accept_redirect,
+    ttlSeconds: payload.ttl_seconds,
+    sendSingleOnRelease: payload.send_single_on_release,
+    targetSerial: serial === 'ANY' ? null : serial,
+    secrets: { url, token: payload.tok || null, signingKey: payload.k },
+  };
+}
+
+function checkIssueTime({ iat }: Payload, now: Date): void {
+  const secondsAhead = Math.ceil(iat - now.getTime() / 1000);
+  if (secondsAhead > maxClockSkewSeconds) {
+    throw new SetupCodeError(
+      'issued_in_future',
+      `iat is ${secondsAhead} s ahead of the clock; expected at most ${maxClockSkewSeconds}`,
+    );
+  }
+}
+
+function checkRebind({ pid, ver }: Payload, { providerId, bindingVersion }: CurrentBinding): void {
+  if (pid !== providerId) {
+    throw new SetupCodeError(
+      'provider_mismatch',
+      `pid is ${JSON.stringify(pid)}; expected ${JSON.stringify(providerId)}`,
+    );
+  }
+  if (ver <= bindingVersion) {
+    throw new SetupCodeError(
+      'stale_version',
+      `ver is ${ver}; expected greater than ${bindingVersion}`,
+    );
+  }
+}
