@@ -1,11 +1,11 @@
 import { LocalEndpoint } from '../../dev/server/LocalEndpoint';
 import type { RelayChannel } from '../../modules/relay';
 import { SimulatorClient } from '../support/SimulatorClient';
+import { RelayFixture } from './RelayFixture';
 import { describeButtons } from './describeButtons';
 import { describeConfiguration } from './describeConfiguration';
 import { describeDelivery } from './describeDelivery';
 import { describeEventLog } from './describeEventLog';
-import { RelayFixture } from './RelayFixture';
 
 /** The behavior that `FakeRelay` shares with the engine. `createChannel` runs before each test. */
 export function describeRelayContract(createChannel: () => RelayChannel) {

@@ -1,0 +1,6 @@
+import type { PreviewClient, PreviewState } from '../PreviewClient';
+
+export interface PanelProps {
+  client: PreviewClient;
+  state: PreviewState;
+}
