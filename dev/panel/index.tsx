@@ -6,7 +6,7 @@ import { Requests } from './Requests';
 import { Steps } from './Steps';
 import './index.css';
 
-const root = createRoot(document.getElementById('root'));
+const root = createRoot(document.getElementById('root') as HTMLElement);
 const socket = new WebSocket(`ws://${location.host}`);
 const client = new PreviewClient(socket);
 

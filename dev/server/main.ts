@@ -47,6 +47,12 @@ async function startPreview(options: { port: number; native: boolean }): Promise
 // The servers run in this process, and each child process ends with it.
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
 
+// npm forwards SIGTERM to the script's shell, and some shells exit without forwarding it.
+const parentProcessId = process.ppid;
+setInterval(() => {
+  if (process.ppid !== parentProcessId) process.exit();
+}, 250).unref();
+
 program
   .name('npm run dev --')
   .description('Run the app in a browser, beside a control panel and a local endpoint.')

@@ -42,7 +42,7 @@ const iconNames: Record<SymbolName, keyof typeof Ionicons.glyphMap> = {
 export function SymbolImage({ name, size, color }: SymbolImageProps): ReactNode {
   return (
     <View aria-hidden style={[styles.container, { width: size, height: size }]}>
-      <Ionicons name={iconNames[name]} size={size} color={color ?? undefined} />
+      <Ionicons name={iconNames[name]} size={size} color={color as string} />
       {name.endsWith('.slash') && <View style={[styles.slash, { backgroundColor: color }]} />}
     </View>
   );
