@@ -4,8 +4,8 @@ import type { RelayChannel } from '../../modules/relay';
 import { SimulatorClient } from '../../test/support/SimulatorClient';
 
 /**
- * The relay's only client, which it shares among WebSockets. Each socket's request ids start at 1,
- * also after a page reload, so a request is forwarded under a new id.
+ * The relay's only client, which it shares among WebSockets. Request ids are not unique across
+ * sockets, so each request is forwarded under a new id.
  */
 export class RelayProxy extends SimulatorClient {
   /** A method that is added here is answered by the preview server instead of the relay. */

@@ -21,6 +21,10 @@ export function describeDelivery(fixture: RelayFixture) {
     expect(await fixture.listEvents()).toEqual([]);
   });
 
+  test('rejects the press of a button that is not paired', async () => {
+    await expect(fixture.pressButton()).rejects.toThrow('is not a paired button');
+  });
+
   test('fails the press of an unbound button with "no endpoint"', async () => {
     await fixture.setUpButton(null);
 
@@ -102,6 +106,14 @@ export function describeDelivery(fixture: RelayFixture) {
         errorCode: 'httpError',
         error: 'HTTP 401',
         deliveredAt: null,
+      });
+    });
+
+    test('fails as redirected after status 300', async () => {
+      expect(await fixture.createFinishedEvent(300)).toMatchObject({
+        httpStatus: 300,
+        errorCode: 'redirected',
+        error: 'redirected',
       });
     });
 

@@ -61,7 +61,7 @@ export class FakeButtonManager {
 
   constructor(private readonly onPairingChanged: (state: PairingState) => void) {}
 
-  addButton({ buttonId, batteryVoltage = 3 }: SimulatedButton): void {
+  addButton({ buttonId, batteryVoltage = 0 }: SimulatedButton): void {
     const lastSeenAt = new Date().toISOString();
     this.pairedButtons.set(buttonId, {
       batteryVoltage,
@@ -72,9 +72,14 @@ export class FakeButtonManager {
   }
 
   updateButton({ buttonId, ...changes }: { buttonId: string } & Partial<PairedButton>): void {
+    Object.assign(this.getButton(buttonId), changes);
+  }
+
+  /** Throws if the button is not paired. */
+  getButton(buttonId: string): PairedButton {
     const button = this.pairedButtons.get(buttonId);
-    if (!button) throw new Error(`buttonId "${buttonId}" is not paired`);
-    Object.assign(button, changes);
+    if (!button) throw new Error(`buttonId "${buttonId}" is not a paired button`);
+    return button;
   }
 
   getHardwareState(buttonId: string): HardwareState {

@@ -14,8 +14,8 @@ function describeResult(result: PostResult): ResultFields {
   if ('errorCode' in result) return describeError(result.errorCode);
   const { httpStatus, redirectHost = null } = result;
   if (httpStatus < 300) return { httpStatus };
-  const errorCode = httpStatus < 400 ? 'redirected' : 'httpError';
-  return { httpStatus, errorCode, error: `HTTP ${httpStatus}`, redirectHost };
+  if (httpStatus < 400) return { httpStatus, redirectHost, ...describeError('redirected') };
+  return { httpStatus, errorCode: 'httpError', error: `HTTP ${httpStatus}` };
 }
 
 export function createHeaders(eventId: string, token: string | undefined): Record<string, string> {

@@ -126,6 +126,7 @@ export class FakeRelay implements RelayChannel {
   }
 
   private recordPress({ buttonId, type, ageSeconds }: SimulatedPress): void {
+    this.buttonManager.getButton(buttonId).lastSeenAt = new Date().toISOString();
     const button = this.store.findButton(buttonId);
     if (!button || button.binding?.eventsEnabled[type] === false) return;
     const batteryPercent = this.getBatteryPercent(button);
