@@ -1,0 +1,26 @@
+import { Command } from 'commander';
+import { batchCommand } from './batchCommand';
+import { createCommand } from './createCommand';
+import { verifyCommand } from './verifyCommand';
+
+// npm runs a script in the package root, and sets INIT_CWD to the user's working directory.
+process.chdir(process.env.INIT_CWD ?? '.');
+
+const examples = `
+Examples:
+  npm run setup-code -- create --url https://hooks.example.com/button --json van.json
+  npm run setup-code -- create --previous van.json --token-stdin --json van-2.json < token.txt
+  npm run setup-code -- verify van-2.json --previous van.json
+  npm run setup-code -- batch vans.csv --provider-id example.com --output-directory cards`;
+
+new Command('npm run setup-code --')
+  .description('Create and verify the signed QR codes that set up Button Relay. Works offline.')
+  .addCommand(createCommand)
+  .addCommand(verifyCommand)
+  .addCommand(batchCommand)
+  .addHelpText('afterAll', examples)
+  .parseAsync()
+  .catch((error: Error) => {
+    console.error(`error: ${error.message}`);
+    process.exitCode = 1;
+  });
