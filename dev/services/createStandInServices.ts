@@ -4,6 +4,7 @@ import { SymbolImage } from './SymbolImage';
 import { createCamera } from './createCamera';
 import { createSystem } from './createSystem';
 import { dialogs } from './dialogs';
+import './fonts.css';
 
 export function createStandInServices(): Services {
   const client = new PreviewClient(new WebSocket(`ws://${process.env.EXPO_PUBLIC_PANEL_HOST}`));

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
+import { metrics, useColors } from './theme';
+
+export interface CellProps {
+  /** Makes the cell one VoiceOver element. A cell with `onPress` is always one. */
+  accessibilityLabel?: string;
+  accessibilityHint?: string;
+  /** Drawn at the trailing edge. */
+  accessory?: ReactNode;
+  onPress?: () => void;
+  children: ReactNode;
+}
+
+/** One row of a `Group`, with a separator above it. */
+export function Cell({
+  accessibilityLabel,
+  accessibilityHint,
+  accessory,
+  onPress,
+  children,
+}: CellProps): ReactNode {
+  const colors = useColors();
+  const content = (
+    <>
+      <View style={[styles.separator, { backgroundColor: colors.separator }]} />
+      <View style={styles.content}>{children}</View>
+      {accessory}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View
+        accessible={accessibilityLabel !== undefined}
+        aria-label={accessibilityLabel}
+        style={styles.cell}
+      >
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      accessibilityHint={accessibilityHint}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.cell, pressed && { backgroundColor: colors.pressedRow }]}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+/** The accessory of a cell that opens another screen. */
+export function DisclosureIndicator(): ReactNode {
+  return <Icon symbol="chevron.right" color="secondaryText" size={13} />;
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: metrics.minTargetSize,
+    paddingHorizontal: metrics.margin,
+  },
+  content: { flex: 1, gap: 4, paddingVertical: 11 },
+  separator: {
+    position: 'absolute',
+    top: 0,
+    left: metrics.margin,
+    right: 0,
+    height: StyleSheet.hairlineWidth,
+  },
+});

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { Icon, type IconStyle } from './Icon';
+import { metrics } from './theme';
+import { useAnnouncement } from './useAnnouncement';
+
+interface StatementProps {
+  icon?: IconStyle;
+  /** A drawing in place of `icon`. */
+  illustration?: ReactNode;
+  /** A line above the title. */
+  caption?: string;
+  title: string;
+  message?: string;
+}
+
+/** The centered picture and sentence that a screen leads with. */
+export function Statement({
+  icon,
+  illustration,
+  caption,
+  title,
+  message,
+}: StatementProps): ReactNode {
+  return (
+    <View style={styles.statement}>
+      <View style={styles.illustration}>
+        {icon ? <Icon {...icon} size={48} maxScale={1} /> : illustration}
+      </View>
+      {caption !== undefined && (
+        <AppText variant="subheadline" color="secondaryText" isCentered>
+          {caption}
+        </AppText>
+      )}
+      <AppText role="heading" variant="title" dynamicTypeRamp="title2" isCentered>
+        {title}
+      </AppText>
+      {message !== undefined && (
+        <AppText variant="subheadline" color="secondaryText" isCentered>
+          {message}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** A `Statement` that can change while its screen is open. VoiceOver announces each title. */
+export function AnnouncedStatement(props: StatementProps): ReactNode {
+  useAnnouncement(props.title);
+  return <Statement {...props} />;
+}
+
+const styles = StyleSheet.create({
+  statement: { gap: 4, paddingHorizontal: metrics.margin, paddingTop: 8 },
+  illustration: { alignItems: 'center', marginBottom: 10 },
+});

@@ -1,0 +1,39 @@
+import { useRef, useState } from 'react';
+import { useServices } from '../services/ServicesContext';
+import { getErrorMessage } from './storageErrorMessages';
+
+export const saveFailureTitle = "Couldn't save. Nothing was changed.";
+
+/** Returns a function that tells the user about a failed action, under `title`. */
+export function useErrorAlert(title: string): (error: unknown) => void {
+  const { dialogs } = useServices();
+  return (error) => void dialogs.showAlert({ title, message: getErrorMessage(error) });
+}
+
+/**
+ * Wraps what a tap starts. `runAction` ignores calls while `action` is running, so a double tap
+ * acts once, and shows an alert titled `failureTitle` if `action` rejects.
+ */
+export function useAction<Arguments extends unknown[]>(
+  failureTitle: string,
+  action: (...actionArguments: Arguments) => Promise<void>,
+): [runAction: (...actionArguments: Arguments) => void, isRunning: boolean] {
+  const showError = useErrorAlert(failureTitle);
+  const [isRunning, setIsRunning] = useState(false);
+  // The second tap can arrive before `isRunning` has been rendered.
+  const isRunningRef = useRef(false);
+
+  function runAction(...actionArguments: Arguments): void {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setIsRunning(true);
+    void action(...actionArguments)
+      .catch(showError)
+      .finally(() => {
+        isRunningRef.current = false;
+        setIsRunning(false);
+      });
+  }
+
+  return [runAction, isRunning];
+}
