@@ -1,0 +1,1 @@
+export { ConfirmSheet as default } from '../../features/provisioning/ConfirmSheet';

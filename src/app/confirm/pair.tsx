@@ -1,0 +1,1 @@
+export { PairSheet as default } from '../../features/provisioning/PairSheet';

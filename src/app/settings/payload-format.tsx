@@ -1,0 +1,1 @@
+export { PayloadFormatScreen as default } from '../../features/settings/PayloadFormatScreen';

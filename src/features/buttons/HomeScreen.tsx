@@ -1,0 +1,87 @@
+import { router, Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { usePhoneState } from '../../store/selectors';
+import { ActionButton, ActionStack } from '../../ui/ActionButton';
+import { ButtonDisc } from '../../ui/ButtonDisc';
+import { Group } from '../../ui/Group';
+import { PlainButton } from '../../ui/PlainButton';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { Statement } from '../../ui/Statement';
+import { StepRow } from '../../ui/StepRow';
+import { Toolbar } from '../../ui/Toolbar';
+import { useOpenEventLog } from '../events/logFilter';
+import { ButtonRow } from './ButtonRow';
+import { HomeBanners } from './HomeBanners';
+import { StatusCard } from './StatusCard';
+import { useButtonSummaries } from './useButtonSummaries';
+
+const screenOptions = { headerRight: () => <HomeToolbar /> };
+
+export function HomeScreen(): ReactNode {
+  const buttons = useButtonSummaries();
+  const { bluetoothState } = usePhoneState();
+
+  return (
+    <Screen>
+      <Stack.Screen options={screenOptions} />
+      <HomeBanners />
+      {buttons.length === 0 ? (
+        <EmptyHome />
+      ) : (
+        <>
+          <StatusCard buttons={buttons} />
+          <Section title="Buttons">
+            {buttons.map((button) => (
+              <ButtonRow key={button.id} button={button} />
+            ))}
+          </Section>
+        </>
+      )}
+      <ActionStack>
+        <ActionButton
+          label="Pair button"
+          symbol="plus"
+          isDisabled={bluetoothState === 'unauthorized' || bluetoothState === 'unsupported'}
+          onPress={() => router.navigate('/pair')}
+        />
+        <ActionButton
+          label="Scan setup code"
+          symbol="qrcode.viewfinder"
+          isPrimary
+          onPress={() => router.navigate('/scan')}
+        />
+      </ActionStack>
+    </Screen>
+  );
+}
+
+function HomeToolbar(): ReactNode {
+  const openEventLog = useOpenEventLog();
+  return (
+    <Toolbar>
+      <PlainButton label="Event Log" symbol="list.bullet" onPress={openEventLog} />
+      <PlainButton
+        label="Settings"
+        symbol="gearshape"
+        onPress={() => router.navigate('/settings')}
+      />
+    </Toolbar>
+  );
+}
+
+function EmptyHome(): ReactNode {
+  return (
+    <>
+      <Statement
+        illustration={<ButtonDisc size={104} />}
+        title="No buttons yet"
+        message="Pair, then scan. After that, every press goes straight to your provider."
+      />
+      <Group>
+        <StepRow number={1} text="Pair your Flic button with this iPhone." />
+        <StepRow number={2} text="Scan the setup code from your provider." />
+      </Group>
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import type { Attempt } from '../../../modules/relay';
+import { AppText } from '../../ui/AppText';
+import { Cell } from '../../ui/Cell';
+import { IconLabel } from '../../ui/IconLabel';
+import { Line } from '../../ui/Line';
+import { Section } from '../../ui/Section';
+import { formatTime, joinParts } from '../../ui/format';
+import { eventStatusLabels, formatResponse } from './eventLabels';
+
+export function AttemptsSection({ attempts }: { attempts: Attempt[] }): ReactNode {
+  if (attempts.length === 0) return null;
+  return (
+    <Section title="Attempt history">
+      {attempts.map((attempt, index) => (
+        <AttemptRow key={index} attempt={attempt} />
+      ))}
+    </Section>
+  );
+}
+
+function AttemptRow({ attempt }: { attempt: Attempt }): ReactNode {
+  const time = formatTime(attempt.startedAt);
+  const status = eventStatusLabels[attempt.errorCode ? 'failed' : 'delivered'];
+  // The text of an `httpError` only repeats the status code.
+  const errorText = attempt.errorCode !== 'httpError' && attempt.error;
+  const details = joinParts(
+    [formatResponse(attempt), errorText, !attempt.isCounted && 'early retry, not counted'],
+    ' · ',
+  );
+  return (
+    <Cell accessibilityLabel={`Attempt at ${time}, ${status.label}, ${details}`}>
+      <Line>
+        <AppText>{time}</AppText>
+        <IconLabel {...status} />
+      </Line>
+      <AppText variant="footnote" color="secondaryText">
+        {details}
+      </AppText>
+    </Cell>
+  );
+}

@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import type { ButtonState, EventDetail, RelayEvent } from '../../../modules/relay';
+import { useButtonStates, useWaitReason } from '../../store/selectors';
+import { ActionButton } from '../../ui/ActionButton';
+import { Group } from '../../ui/Group';
+import { MissingItemScreen } from '../../ui/MissingItemScreen';
+import { Screen } from '../../ui/Screen';
+import { AnnouncedStatement } from '../../ui/Statement';
+import { formatTime } from '../../ui/format';
+import { ValueRow } from '../../ui/rows';
+import { AttemptsSection } from './AttemptsSection';
+import { LoadStatus } from './LoadStatus';
+import { RequestSection } from './RequestSection';
+import { getEventMessage } from './deliveryMessages';
+import { eventStatusLabels, eventTypeLabels, formatResponse } from './eventLabels';
+import { useEventDetail } from './useEventDetail';
+import { useResend } from './useResend';
+
+export function EventDetailScreen({ eventId }: { eventId: string }): ReactNode {
+  const { status, value: detail, reloadValue } = useEventDetail(eventId);
+  if (detail === null) {
+    return (
+      <MissingItemScreen
+        title="This event was deleted"
+        message="The log was cleared, or the event was older than the log keeps."
+      />
+    );
+  }
+  return (
+    <Screen>
+      {detail ? (
+        <EventSections {...detail} />
+      ) : (
+        <Group>
+          <LoadStatus status={status} retryLoad={reloadValue} />
+        </Group>
+      )}
+    </Screen>
+  );
+}
+
+function EventSections({ event, request, attempts }: EventDetail): ReactNode {
+  const buttonState = useButtonStates()[event.buttonId];
+  const waitReason = useWaitReason(event);
+  const [resendEvents, isResending] = useResend();
+  const { label: statusLabel, symbol, color } = eventStatusLabels[event.status];
+  const response = formatResponse(event);
+  const isFinished = event.status === 'delivered' || event.status === 'failed';
+  const nextAttemptAt = getNextAttemptTime(event, buttonState);
+
+  return (
+    <>
+      <AnnouncedStatement
+        icon={{ symbol, color }}
+        title={statusLabel}
+        message={getEventMessage(event, waitReason)}
+      />
+      {isFinished && (
+        <ActionButton
+          label="Resend"
+          symbol="arrow.clockwise"
+          isPrimary={event.status === 'failed'}
+          isBusy={isResending}
+          onPress={() => resendEvents({ eventIds: [event.id] })}
+        />
+      )}
+      <Group>
+        <ValueRow label="Button" value={event.buttonName} />
+        <ValueRow label={eventTypeLabels[event.type]} value={formatTime(event.occurredAt)} />
+        {event.deliveredAt !== null && (
+          <ValueRow label="Delivered" value={formatTime(event.deliveredAt)} />
+        )}
+        {response !== '' && <ValueRow label="Response" value={response} />}
+        {event.error !== null && <ValueRow label="Error" value={event.error} />}
+        <ValueRow label="Attempts" value={String(event.attempts)} />
+        {nextAttemptAt !== undefined && (
+          <ValueRow label="Next attempt" value={formatTime(nextAttemptAt)} />
+        )}
+      </Group>
+      <AttemptsSection attempts={attempts} />
+      <RequestSection {...request} />
+    </>
+  );
+}
+
+/** A queued event waits both for its own retry delay and for its button's queue. */
+function getNextAttemptTime(event: RelayEvent, buttonState?: ButtonState): string | undefined {
+  if (event.status !== 'queued') return undefined;
+  const times = [event.nextAttemptAt, buttonState?.nextAttemptAt];
+  return times
+    .filter((time) => typeof time === 'string')
+    .sort()
+    .at(-1);
+}

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { useEvent, useWaitReason } from '../../store/selectors';
+import { AppText } from '../../ui/AppText';
+import { Cell, DisclosureIndicator } from '../../ui/Cell';
+import { IconLabel } from '../../ui/IconLabel';
+import { Line } from '../../ui/Line';
+import { formatTime, joinParts } from '../../ui/format';
+import { explainError, getCurrentError } from './deliveryMessages';
+import { eventStatusLabels, eventTypeLabels, formatResponse } from './eventLabels';
+
+/** Subscribes to its own event, so that one changed event renders one row. */
+export const EventRow = memo(function EventRow({ eventId }: { eventId: string }): ReactNode {
+  const event = useEvent(eventId);
+  const waitReason = useWaitReason(event);
+  if (!event) return null;
+
+  const typeLabel = eventTypeLabels[event.type];
+  const status = eventStatusLabels[event.status];
+  const time = formatTime(event.occurredAt);
+  const response = formatResponse(event);
+  const error = getCurrentError(event, waitReason);
+  const cause = error && explainError(error).cause;
+
+  return (
+    <Cell
+      accessibilityLabel={joinParts(
+        [typeLabel, event.buttonName, status.label, response, time, cause],
+        ', ',
+      )}
+      accessory={<DisclosureIndicator />}
+      onPress={() => router.navigate(`/events/${eventId}`)}
+    >
+      <Line>
+        <AppText>
+          {typeLabel} · {event.buttonName}
+        </AppText>
+        <IconLabel {...status} />
+      </Line>
+      <Line>
+        <AppText variant="footnote" color="secondaryText">
+          {time}
+        </AppText>
+        {response !== '' && (
+          <AppText variant="footnote" color="secondaryText">
+            {response}
+          </AppText>
+        )}
+      </Line>
+      {cause !== null && <AppText variant="footnote">{cause}</AppText>}
+    </Cell>
+  );
+});

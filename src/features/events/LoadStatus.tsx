@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import type { EventIdsResult } from '../../store/useEventIds';
+import { Cell } from '../../ui/Cell';
+import { ActionRow, TextRow } from '../../ui/rows';
+
+/** The last rows of a list of events, while a page is loading or after it has failed to load. */
+export function LoadStatus({ status, retryLoad }: Omit<EventIdsResult, 'eventIds'>): ReactNode {
+  switch (status) {
+    case 'loaded':
+      return null;
+    case 'loading':
+      return (
+        <Cell accessibilityLabel="Loading">
+          <ActivityIndicator />
+        </Cell>
+      );
+    case 'failed':
+      return (
+        <>
+          <TextRow text="The log couldn't be read." />
+          <ActionRow label="Try again" onPress={retryLoad} />
+        </>
+      );
+  }
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useServices } from '../../services/ServicesContext';
+import type { EventFilter } from '../../store/EventCache';
+import { useButton, useButtons } from '../../store/selectors';
+import { Group } from '../../ui/Group';
+import { PickerRow, SwitchRow } from '../../ui/rows';
+
+interface LogFiltersProps {
+  filter: EventFilter;
+  onChange: (filter: EventFilter) => void;
+}
+
+const allButtonsLabel = 'All buttons';
+
+export function LogFilters({ filter, onChange }: LogFiltersProps): ReactNode {
+  const { dialogs } = useServices();
+  const buttons = useButtons();
+  const selectedButton = useButton(filter.buttonId);
+
+  async function chooseButton(): Promise<void> {
+    const options = [{ id: undefined, name: allButtonsLabel }, ...buttons];
+    const labels = options.map(({ name }) => name);
+    const index = await dialogs.chooseOption({ title: 'Show events from', labels });
+    if (index !== null) onChange({ ...filter, buttonId: options[index]?.id });
+  }
+
+  return (
+    <Group>
+      <PickerRow
+        label="Button"
+        value={selectedButton?.name ?? allButtonsLabel}
+        onPress={() => void chooseButton()}
+      />
+      <SwitchRow
+        label="Failures only"
+        value={filter.failuresOnly ?? false}
+        onChange={(failuresOnly) => onChange({ ...filter, failuresOnly })}
+      />
+    </Group>
+  );
+}

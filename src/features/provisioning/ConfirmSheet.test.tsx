@@ -1,0 +1,194 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { saveFailureAlert, ScreenFixture } from '../../../test/app/ScreenFixture';
+import {
+  createSetupCodeText,
+  defaultSetupCodeFields,
+  tamperWithSetupCode,
+} from '../../../test/support/setupCodes';
+
+const { url, tok, k } = defaultSetupCodeFields;
+
+let app: ScreenFixture;
+beforeEach(async () => {
+  app = new ScreenFixture();
+  await app.seedButton();
+});
+
+test('the sheet shows the host, the enabled events and the target button', async () => {
+  await app.openScannedCode(createSetupCodeText({ ev: ['double'] }));
+
+  expect(screen.getByText('hooks.fleet.example')).toBeVisible();
+  expect(screen.getByLabelText('Single press, Off')).toBeVisible();
+  expect(screen.getByLabelText('Double press, On')).toBeVisible();
+  expect(screen.getByLabelText('Button, Van')).toBeVisible();
+});
+
+test('the badge of a first scan says "New provider", never "verified"', async () => {
+  await app.openScannedCode(createSetupCodeText());
+
+  expect(screen.getByText('New provider')).toBeVisible();
+  expect(screen.queryByText(/verified/i)).toBeNull();
+});
+
+test('an international host is shown in punycode', async () => {
+  await app.openScannedCode(createSetupCodeText({ url: 'https://bücher.example/hook' }));
+
+  expect(screen.getByText('xn--bcher-kva.example')).toBeVisible();
+});
+
+test.each([
+  [{ ttl_seconds: 30 }, /within 30 seconds fails/],
+  [{ send_single_on_release: true, ev: ['single'] }, /Two quick presses send two events/],
+  [{ body_template: { text: '{{event}}' } }, /provider's own message/],
+  [{ accept_redirect: true }, /redirect from the server counts as delivered/],
+  [{ token_header_name: 'X-Api-Key' }, /in the X-Api-Key header/],
+  [{ headers: { 'X-Fleet': '7' } }, /Extra headers are sent: X-Fleet/],
+])('the sheet mentions %j', async (fields, expectedText) => {
+  await app.openScannedCode(createSetupCodeText(fields));
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+test.each([
+  ['malformed', 'WIFI:S:Depot;;', /isn't a complete Button Relay setup code/],
+  ['invalid_url', createSetupCodeText({ url: 'http://fleet.example' }), /isn't a valid, secure/],
+  ['issued_in_future', createSetupCodeText({ iat: 9_999_999_999 }), /dated in the future/],
+  [
+    'invalid_signature',
+    tamperWithSetupCode(createSetupCodeText(), { ver: 2 }),
+    /changed after it was made/,
+  ],
+])('the rejection %s shows its cause, and no Confirm', async (_reason, text, expectedCause) => {
+  await app.openScannedCode(text);
+
+  expect(screen.getByText('Setup code not accepted')).toBeVisible();
+  expect(screen.getByText(expectedCause)).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Confirm' })).toBeNull();
+});
+
+test('an unknown version shows "Update the app"', async () => {
+  await app.openScannedCode(createSetupCodeText({ v: 2 }));
+
+  expect(screen.getByText('Update the app')).toBeVisible();
+});
+
+test('"Scan again" returns from a rejection to the camera', async () => {
+  await app.openScannedCode('not a setup code');
+
+  await app.tapControl('Scan again');
+
+  expect(screen.getByTestId('active-camera')).toBeVisible();
+});
+
+test('a code in the route parameters cannot be confirmed', async () => {
+  await app.openApp(`/confirm?buttonId=van&text=${encodeURIComponent(createSetupCodeText())}`);
+
+  expect(screen.getByText('Nothing to confirm')).toBeVisible();
+});
+
+test('a code without a token is saved without a token reference', async () => {
+  await app.openScannedCode(createSetupCodeText({ tok: undefined }));
+
+  await app.tapControl('Confirm');
+
+  expect(await app.listSavedButtons()).toMatchObject([{ binding: { tokenRef: null } }]);
+});
+
+describe('with a valid code', () => {
+  let savedState;
+  beforeEach(async () => {
+    savedState = await app.readSavedState();
+    await app.openScannedCode(createSetupCodeText());
+  });
+
+  test('Cancel saves nothing', async () => {
+    await app.tapControl('Cancel');
+
+    expect(await app.readSavedState()).toEqual(savedState);
+  });
+
+  test('Confirm opens Button Detail directly above Home', async () => {
+    await app.tapControl('Confirm');
+    expect(screen).toHavePathname('/buttons/van');
+
+    await app.goBack();
+
+    expect(screen).toHavePathname('/');
+  });
+
+  test('Confirm puts the URL, the token and the key in the keychain only', async () => {
+    await app.tapControl('Confirm');
+
+    const { configuration, secrets } = await app.readSavedState();
+    const { urlRef, tokenRef, signingKeyRef } = configuration.buttons[0].binding;
+    expect(secrets).toEqual({ [urlRef]: url, [tokenRef]: tok, [signingKeyRef]: k });
+    expect(JSON.stringify(configuration)).not.toMatch(new RegExp(`${url}|${tok}|${k}`));
+  });
+
+  test('a double tap on Confirm saves once, with no error', async () => {
+    const confirmButton = screen.getByRole('button', { name: 'Confirm' });
+
+    await act(async () => {
+      await fireEvent.press(confirmButton);
+      await fireEvent.press(confirmButton);
+    });
+
+    expect(app.phone.keychain.setSecret).toHaveBeenCalledTimes(3);
+    expect(app.phone.dialogs.showAlert).not.toHaveBeenCalled();
+  });
+
+  test('a failed save changes nothing and says so', async () => {
+    app.channel.failMethod('setConfiguration');
+
+    await app.tapControl('Confirm');
+
+    expect(app.phone.dialogs.showAlert).toHaveBeenCalledWith(saveFailureAlert);
+    expect(await app.readSavedState()).toEqual(savedState);
+  });
+
+  test('Confirm works again after a failed save', async () => {
+    app.channel.failMethod('setConfiguration');
+    await app.tapControl('Confirm');
+    app.channel.restoreMethod('setConfiguration');
+
+    await app.tapControl('Confirm');
+
+    expect(screen).toHavePathname('/buttons/van');
+  });
+
+  test('a keychain that fails at the second secret keeps none', async () => {
+    app.phone.keychain.setSecret
+      .mockImplementationOnce((key, value) => app.relay.setSecret(key, value))
+      .mockRejectedValueOnce(new Error('errSecIO'));
+
+    await app.tapControl('Confirm');
+
+    expect(await app.readSavedState()).toEqual(savedState);
+  });
+
+  test('the first Confirm asks for the notification permission', async () => {
+    await app.tapControl('Confirm');
+
+    expect(app.phone.notifications.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  test('the first Confirm offers Test fire and says how to keep presses working', async () => {
+    await app.tapControl('Confirm');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      /Test fire.*Don't swipe Button Relay away\. Open it again after turning Bluetooth off and on\./,
+    );
+  });
+
+  test('a second Confirm repeats neither the prompt nor the advice', async () => {
+    await app.tapControl('Confirm');
+    await app.tapControl('Got it');
+    await app.tapControl('Rescan QR');
+    await app.showCodeToCamera(createSetupCodeText({ ver: 2 }));
+
+    await app.tapControl('Confirm');
+
+    expect(app.phone.notifications.requestPermission).toHaveBeenCalledTimes(1);
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+});

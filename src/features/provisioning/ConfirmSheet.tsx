@@ -1,0 +1,46 @@
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { ActionButton } from '../../ui/ActionButton';
+import { statusIcons } from '../../ui/Icon';
+import { MissingItemScreen } from '../../ui/MissingItemScreen';
+import { Screen } from '../../ui/Screen';
+import { AnnouncedStatement } from '../../ui/Statement';
+import { SurfaceContext } from '../../ui/theme';
+import { CodeRejection } from './CodeRejection';
+import { CodeSummary } from './CodeSummary';
+import { scanAtom, type Scan } from './scanState';
+import { useConfirmation } from './useConfirmation';
+
+export function ConfirmSheet(): ReactNode {
+  const scan = useAtomValue(scanAtom);
+  return (
+    <SurfaceContext value="sheet">
+      {scan ? (
+        <Screen>
+          <Confirmation scan={scan} />
+        </Screen>
+      ) : (
+        <MissingItemScreen title="Nothing to confirm" message="Scan a setup code first." />
+      )}
+    </SurfaceContext>
+  );
+}
+
+function Confirmation({ scan }: { scan: Scan }): ReactNode {
+  const { review, hasReviewFailed, retryReview, isSaving, confirmBinding } = useConfirmation(scan);
+  if (hasReviewFailed) {
+    return (
+      <>
+        <AnnouncedStatement
+          icon={statusIcons.warning}
+          title="Couldn't check the setup code"
+          message="This iPhone's keychain couldn't be read. Nothing was changed."
+        />
+        <ActionButton label="Try again" isPrimary onPress={retryReview} />
+      </>
+    );
+  }
+  if (!review) return null;
+  if (review.outcome === 'rejected') return <CodeRejection {...review} />;
+  return <CodeSummary {...review} isSaving={isSaving} onConfirm={confirmBinding} />;
+}

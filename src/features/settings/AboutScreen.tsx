@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useServices } from '../../services/ServicesContext';
+import { ButtonDisc } from '../../ui/ButtonDisc';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { Statement } from '../../ui/Statement';
+import { TextRow } from '../../ui/rows';
+import { backgroundAdvice } from '../buttons/FirstSetupNotice';
+
+export function AboutScreen(): ReactNode {
+  const { system } = useServices();
+  return (
+    <Screen>
+      <Statement
+        illustration={<ButtonDisc size={72} />}
+        title="Button Relay"
+        message={`Version ${system.appVersion}`}
+      />
+      <Section title="What it does">
+        <TextRow text="It turns each press of a Flic 2 button into a secure web request, with no hub and no account." />
+        <TextRow text={backgroundAdvice} />
+      </Section>
+      <Section title="Privacy">
+        <TextRow text="Presses go straight from this iPhone to the server in your setup code. There is no third-party relay and no analytics." />
+        <TextRow text="Addresses, tokens and keys are kept in this iPhone's keychain. A token leaves it only in a request to your server." />
+        <TextRow text="The Flic software inside this app checks with the button's maker for firmware updates. That can't be turned off." />
+      </Section>
+      <Section title="Independence">
+        <TextRow text="Button Relay is an independent utility. It is not made or endorsed by Shortcut Labs, the maker of Flic." />
+      </Section>
+    </Screen>
+  );
+}
