@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import {
   commandTimeoutMs,
@@ -8,6 +9,7 @@ import {
   runExpoCommand,
 } from './expoProject';
 
+let linkedPackages;
 let relayPackage;
 
 beforeAll(async () => {
@@ -16,7 +18,8 @@ beforeAll(async () => {
     ['resolve', '--platform', 'apple', '--json'],
     repositoryRoot,
   );
-  relayPackage = JSON.parse(output).modules.find(({ packageName }) => packageName === 'relay');
+  linkedPackages = JSON.parse(output).modules;
+  relayPackage = linkedPackages.find(({ packageName }) => packageName === 'relay');
 }, commandTimeoutMs);
 
 test('links the Relay pod', () => {
@@ -38,6 +41,22 @@ test('registers the app delegate subscriber that the adapters declare', () => {
   );
 
   expect(relayPackage.appDelegateSubscribers).toEqual([className]);
+});
+
+// Expo's EXLegacyAppDelegateWrapper never completes a wake unless a legacy module handles it.
+test('links expo-file-system, whose handler lets a background-session wake complete', () => {
+  expect(linkedPackages.map(({ packageName }) => packageName)).toContain('expo-file-system');
+});
+
+test('no adapter shares a file name with the engine, which one Swift module forbids', () => {
+  const listFileNames = (directory: string) =>
+    readdirSync(path.join(repositoryRoot, 'modules/relay/ios', directory), {
+      recursive: true,
+      withFileTypes: true,
+    }).map(({ name }) => name);
+  const engineFileNames = listFileNames('Engine');
+
+  expect(listFileNames('Adapters').filter((name) => engineFileNames.includes(name))).toEqual([]);
 });
 
 test('the pod compiles the engine and the adapters, without the harness or the tests', () => {

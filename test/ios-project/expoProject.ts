@@ -14,9 +14,9 @@ export function createTemporaryDirectory() {
   return directory;
 }
 
-/** Copies what `expo prebuild` reads. It writes `ios/` and edits package.json where it runs. */
+/** Copies what `expo prebuild` reads. It writes `ios/` in the directory where it runs. */
 export function copyProject(targetDirectory: string) {
-  for (const entry of ['app.json', 'package.json', 'assets', 'modules']) {
+  for (const entry of ['app.json', 'package.json', 'assets', 'modules', 'plugins']) {
     cpSync(path.join(repositoryRoot, entry), path.join(targetDirectory, entry), {
       recursive: true,
     });

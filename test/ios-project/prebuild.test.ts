@@ -7,6 +7,7 @@ import {
   createTemporaryDirectory,
   extractMatch,
   readAdapter,
+  readSource,
   runExpoCommand,
 } from './expoProject';
 
@@ -78,6 +79,16 @@ describe('Info.plist', () => {
   });
 });
 
+test.each(['app.json', 'package.json'])('prebuild leaves %s unchanged', (fileName) => {
+  expect(readFileSync(path.join(projectDirectory, fileName), 'utf8')).toBe(readSource(fileName));
+});
+
+test('a Release build writes a source map, like the export that bundle.test.ts measures', () => {
+  expect(readGeneratedFile('ButtonRelay.xcodeproj/project.pbxproj')).toContain(
+    'SOURCEMAP_FILE = "$(PROJECT_DIR)/main.jsbundle.map";',
+  );
+});
+
 test('the app has no entitlement', () => {
   expect(readPropertyList('ButtonRelay.entitlements')).toEqual({});
 });
@@ -90,10 +101,14 @@ test('the privacy manifest declares no tracking and no collected data', () => {
   });
 });
 
-test('the Podfile resolves flic2lib to a podspec that pins the commit of 1.8.0', () => {
-  const podfileProperties = JSON.parse(readGeneratedFile('Podfile.properties.json'));
-  const extraPods = JSON.parse(podfileProperties['apple.extraPods']);
-  const flicPod = extraPods.find((pod) => pod.name === 'flic2lib');
+test('the Podfile resolves flic2lib to a podspec that pins the commit of 1.8.0', async () => {
+  // The Podfile runs this command from its own directory.
+  const output = await runExpoCommand(
+    'expo-modules-autolinking',
+    ['resolve', '--platform', 'apple', '--json'],
+    path.join(projectDirectory, 'ios'),
+  );
+  const flicPod = JSON.parse(output).extraDependencies.find((pod) => pod.name === 'flic2lib');
 
   expect(readGeneratedFile(flicPod.podspec)).toContain(
     "commit: '4843a23254be41a670ca8c2831ff4765f29b9474'",
