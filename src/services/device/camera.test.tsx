@@ -56,6 +56,14 @@ describe('CodeScanner', () => {
     expect(Camera.mock.lastCall[0].isActive).toBe(false);
   });
 
+  test('reports a camera error', async () => {
+    await render(<camera.CodeScanner {...props} />);
+
+    Camera.mock.lastCall[0].onError(new Error('No back camera'));
+
+    expect(props.onError).toHaveBeenCalledTimes(1);
+  });
+
   test('passes the same types array on each render, which keeps the camera configured', async () => {
     const { rerender } = await render(<camera.CodeScanner {...props} />);
 
