@@ -1,6 +1,8 @@
 import { SetupCodeError } from './SetupCodeError';
 
 const maxUrlLength = 2048;
+// The limit of DNS, with a final dot.
+const maxHostnameLength = 254;
 // WHATWG URL also allows empty labels and punctuation such as `"`, `{` and `;` in a host.
 const hostnamePattern = /^(\[[\da-f:]+\]|[\w-]+(\.[\w-]+)*\.?)$/;
 // What WHATWG URL leaves in a path or query although RFC 3986 forbids it, such as `|` or a lone `%`.
@@ -32,7 +34,7 @@ export function normalizeEndpointUrl(text: string): { host: string; url: string 
   if (username !== '' || password !== '') {
     throw new SetupCodeError('invalid_url', 'url must not have a user name or password');
   }
-  if (!hostnamePattern.test(hostname)) {
+  if (hostname.length > maxHostnameLength || !hostnamePattern.test(hostname)) {
     throw new SetupCodeError(
       'invalid_url',
       'url must have a DNS name or an IP address as its host',

@@ -100,7 +100,10 @@ export function parsePayload(text: string): { payload: Payload; canonicalJson: s
 
   const result = payloadSchema.safeParse(fields);
   if (!result.success) {
-    const details = result.error.issues.map(({ path, message }) => `${String(path[0])} ${message}`);
+    const details = result.error.issues.map(({ path, message }) => {
+      const name = String(path[0]);
+      return `${name} ${name in fields ? message : 'is missing'}`;
+    });
     throw new SetupCodeError('malformed', [...new Set(details)].join('; '));
   }
   return { payload: result.data, canonicalJson: canonicalizeFields(fields) };

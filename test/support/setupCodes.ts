@@ -1,4 +1,4 @@
-import { signSetupCode } from '../../src/setup-code';
+import { signSetupCode, verifySetupCode, type Verdict } from '../../src/setup-code';
 
 /** The fields of a valid code for a new binding. */
 export const defaultSetupCodeFields = {
@@ -23,6 +23,14 @@ export function createSetupCodeText(
 ): string {
   const fields = { ...defaultSetupCodeFields, ...overrides };
   return signSetupCode(fields, signingKey ?? String(fields.k));
+}
+
+/** The clock at which the default code was issued. */
+export const issueTime = new Date(defaultSetupCodeFields.iat * 1000);
+
+/** Signs the default code with `overrides`, and verifies it for an unbound button. */
+export function verifyFields(overrides: Record<string, unknown>): Verdict {
+  return verifySetupCode(createSetupCodeText(overrides), issueTime, null);
 }
 
 /** Returns `text` with `changes` applied and its original `sig`. */
