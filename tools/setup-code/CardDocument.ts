@@ -24,6 +24,7 @@ const pageMargin = 32;
 const cardWidth = 531;
 const printableHeight = 732;
 const cardPadding = 10;
+const textPadding = 17;
 // 4 pixels at 150 dpi.
 const minModuleSize = 1.92;
 
@@ -41,7 +42,7 @@ export class CardDocument {
     margin: 0,
     info: { Title: 'Button Relay setup cards' },
   });
-  private readonly pdfBytes = buffer(this.pdf);
+  private readonly pdfChunks: Buffer[] = [];
   private readonly titleFont = createFont(readFileSync(titleFontPath)) as Font;
   private cardTop = pageMargin;
 
@@ -50,25 +51,29 @@ export class CardDocument {
     if (this.cardTop + cardHeight > pageMargin + printableHeight) {
       this.pdf.addPage();
       this.cardTop = pageMargin;
+      // `read` joins the page's many small chunks, whose overhead would dominate memory use.
+      this.pdfChunks.push(this.pdf.read() as Buffer);
     }
 
     const symbolSize = cardHeight - 2 * cardPadding;
     const symbolLeft = pageMargin + cardPadding;
     const symbolTop = this.cardTop + cardPadding;
-    this.pdf.rect(pageMargin, this.cardTop, cardWidth, cardHeight).lineWidth(0.5).stroke('#aaa');
+    this.pdf.rect(pageMargin, this.cardTop, cardWidth, cardHeight).lineWidth(0.5).stroke('#bbb');
     this.pdf.image(card.symbolPng, symbolLeft, symbolTop, { width: symbolSize });
-    this.drawText(card, symbolLeft + symbolSize + cardPadding, symbolTop + 6);
+    this.drawText(card, symbolLeft + symbolSize + cardPadding / 2, cardHeight);
     this.cardTop += cardHeight;
   }
 
   /** Resolves to the PDF's bytes. No card can be added afterwards. */
   async finishPdf(): Promise<Buffer> {
     this.pdf.end();
-    return this.pdfBytes;
+    return Buffer.concat([...this.pdfChunks, await buffer(this.pdf)]);
   }
 
-  private drawText({ label, details }: Card, left: number, top: number): void {
+  private drawText({ label, details }: Card, left: number, cardHeight: number): void {
     const { pdf } = this;
+    const top = this.cardTop + textPadding;
+    const bottom = this.cardTop + cardHeight - textPadding;
     const width = pageMargin + cardWidth - cardPadding - left;
     const title = normalizeLabel(label) || 'Set up your button';
     const hasAllGlyphs = this.titleFont.glyphsForString(title).every(({ id }) => id !== 0);
@@ -81,10 +86,10 @@ export class CardDocument {
     pdf.text(title, left, top, { width, height: 2.5 * pdf.currentLineHeight(), ellipsis: true });
     pdf.font(bodyFontPath).fontSize(8).fillColor('#555').moveDown(0.3);
     pdf.text(details.join(' · '), { width, height: 2.5 * pdf.currentLineHeight(), ellipsis: true });
-    pdf.fontSize(10).fillColor('black').moveDown(0.9);
-    pdf.list(steps, { width, listType: 'numbered', textIndent: 16, paragraphGap: 5 });
-    pdf.fontSize(8).fillColor('#555').moveDown(0.4);
-    pdf.text(privacyNote, { width });
+    pdf.fontSize(10).fillColor('black').moveDown(1);
+    pdf.list(steps, { width, listType: 'numbered', textIndent: 16, paragraphGap: 6 });
+    pdf.fontSize(8).fillColor('#555');
+    pdf.text(privacyNote, left, bottom - pdf.heightOfString(privacyNote, { width }), { width });
   }
 }
 

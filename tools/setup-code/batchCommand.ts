@@ -2,12 +2,14 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { Command } from 'commander';
 import { CardDocument } from './CardDocument';
+import type { CodeOptions } from './codeFields';
 import { addDeliveryOptions } from './fieldOptions';
-import { issueCode, type CodeOptions, type IssuedCode } from './issueCode';
+import { issueCode, type IssuedCode } from './issueCode';
 import { renderPng } from './qrRenderers';
-import { createQrSymbol } from './qrSymbol';
+import { createPrintSymbol } from './qrSymbol';
 import { checkFileIsNew, writeSecretFiles, type SecretFile } from './secretFiles';
 import { parseSpreadsheet, type SpreadsheetRow } from './spreadsheet';
+import { findRowWarnings } from './warnings';
 
 interface BatchOptions extends CodeOptions {
   outputDirectory: string;
@@ -33,6 +35,7 @@ async function createBatch(csvPath: string, options: BatchOptions): Promise<void
     console.warn(`warning: the column ${JSON.stringify(name)} is ignored`);
   }
   const issuedRows = issueRows(rows, options);
+  findRowWarnings(rows).forEach((warning) => console.warn(`warning: ${warning}`));
 
   const cardDocument = new CardDocument();
   const files = issuedRows.flatMap((row, index) => {
@@ -41,7 +44,7 @@ async function createBatch(csvPath: string, options: BatchOptions): Promise<void
     return cardFiles;
   });
   writeSecretFiles([...files, { filePath: pdfPath, content: await cardDocument.finishPdf() }]);
-  console.log(`Wrote ${rows.length} PNG, ${rows.length} JSON and ${pdfPath}`);
+  console.log(`Wrote ${pdfPath}, and a PNG and a JSON file for each card`);
 }
 
 /** Throws one error that lists every bad row. */
@@ -77,7 +80,7 @@ function renderCard(
   outputDirectory: string,
 ): SecretFile[] {
   const cardId = String(cardNumber).padStart(4, '0');
-  const symbol = createQrSymbol(text);
+  const symbol = createPrintSymbol(text);
   const symbolPng = renderPng(symbol);
   const buttonText = setupCode.targetSerial ? `Button ${setupCode.targetSerial}` : 'Any button';
   const details = [`Card ${cardId}`, buttonText, setupCode.host];

@@ -1,5 +1,9 @@
 import { InvalidArgumentError, Option, type Command } from 'commander';
-import { presets } from './presets';
+import { presetNames } from './presets';
+
+export function trimText(text: string): string {
+  return text.trim();
+}
 
 export function parseInteger(text: string): number {
   if (!/^\d+$/.test(text)) throw new InvalidArgumentError('Expected a non-negative integer.');
@@ -35,7 +39,7 @@ export function addDeliveryOptions(command: Command): Command {
       new Option(
         '--preset <name>',
         'the fields that a receiver needs; by default, chosen from the URL',
-      ).choices(Object.keys(presets)),
+      ).choices(presetNames),
     )
     .option('--events <list>', 'ev: presses to send (default: single,double,hold)', collectEvents)
     .option('--token-header-name <name>', 'send the token verbatim in this header, not as Bearer')

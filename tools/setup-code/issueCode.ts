@@ -1,35 +1,12 @@
-import { randomBytes } from 'node:crypto';
 import {
   signSetupCode,
   verifySetupCode,
   type JsonObject,
   type SetupCode,
 } from '../../src/setup-code';
-import { detectPresetName, presets } from './presets';
+import { buildFields, type CodeOptions } from './codeFields';
 import type { PreviousCode } from './previousCode';
 import { maxSymbolBytes } from './qrSymbol';
-
-/** The command-line options that decide a code's fields. */
-export interface CodeOptions {
-  url?: string;
-  token?: string;
-  providerId?: string;
-  serial?: string;
-  signingKey?: string;
-  rotateKey?: boolean;
-  bindingVersion?: number;
-  issuedAt?: number;
-  preset?: string;
-  events?: string[];
-  tokenHeaderName?: string;
-  header?: Record<string, string>;
-  bodyTemplate?: unknown;
-  acceptRedirect?: boolean;
-  ttlSeconds?: number;
-  sendSingleOnRelease?: boolean;
-  /** Names of the previous code's fields to leave out. */
-  omit?: string[];
-}
 
 export interface IssuedCode {
   /** Compact JSON in ASCII that fits a QR symbol. */
@@ -59,49 +36,6 @@ export function issueCode(
   if (!verdict.isAccepted) throw new Error(verdict.detail);
   checkCommonMistakes(verdict.setupCode, options, previousCode);
   return { text, setupCode: verdict.setupCode };
-}
-
-/** From lowest to highest precedence: the defaults, the previous code, the preset, the options. */
-function buildFields(options: CodeOptions, now: Date, previousCode?: PreviousCode): JsonObject {
-  const randomKey = randomBytes(32).toString('base64url');
-  const defaultFields = {
-    v: 1,
-    // If `url` is unparsable, any `pid` lets verification report that as the only error.
-    pid: URL.parse(options.url ?? '')?.hostname || 'unknown',
-    k: randomKey,
-    ev: options.sendSingleOnRelease ? ['single', 'hold'] : ['single', 'double', 'hold'],
-    bind: 'any',
-  };
-  const optionFields = {
-    pid: options.providerId,
-    url: options.url,
-    tok: options.token,
-    k: options.rotateKey ? randomKey : options.signingKey,
-    ev: options.events,
-    bind: options.serial,
-    ver: options.bindingVersion ?? (previousCode?.binding.bindingVersion ?? 0) + 1,
-    iat: options.issuedAt ?? Math.floor(now.getTime() / 1000),
-    token_header_name: options.tokenHeaderName,
-    headers: options.header,
-    body_template: options.bodyTemplate,
-    accept_redirect: options.acceptRedirect,
-    ttl_seconds: options.ttlSeconds,
-    send_single_on_release: options.sendSingleOnRelease,
-  };
-  return Object.fromEntries([
-    ...Object.entries(defaultFields),
-    ...Object.entries(previousCode?.fields ?? {}).filter(([name]) => !options.omit?.includes(name)),
-    ...Object.entries(presets[selectPresetName(options, previousCode)]?.fields ?? {}),
-    ...Object.entries(optionFields).filter(([, value]) => value !== undefined),
-  ]);
-}
-
-function selectPresetName({ preset, url = '' }: CodeOptions, previousCode?: PreviousCode): string {
-  if (preset !== undefined) return preset;
-  const detectedName = detectPresetName(url);
-  // A previous code for the same receiver already has the fields that its author chose.
-  const isSameReceiver = detectedName === detectPresetName(String(previousCode?.fields.url));
-  return isSameReceiver ? 'none' : detectedName;
 }
 
 /** QR decoders guess the character set of non-ASCII bytes, and some guess wrongly. */

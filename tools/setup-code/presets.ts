@@ -6,7 +6,10 @@ interface Preset {
   fields: JsonObject;
 }
 
-export const presets: Record<string, Preset> = {
+export const presetNames = ['slack', 'discord', 'make', 'apps-script', 'none'] as const;
+export type PresetName = (typeof presetNames)[number];
+
+export const presets: Record<PresetName, Preset> = {
   slack: {
     urlPattern: /^https:\/\/hooks\.slack\.com\/services\//i,
     fields: {
@@ -40,6 +43,6 @@ export const presets: Record<string, Preset> = {
   none: { fields: {} },
 };
 
-export function detectPresetName(url: string): string {
-  return Object.keys(presets).find((name) => presets[name]?.urlPattern?.test(url)) ?? 'none';
+export function detectPresetName(url: string): PresetName {
+  return presetNames.find((name) => presets[name].urlPattern?.test(url)) ?? 'none';
 }

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { parseSetupCode, type CurrentBinding, type JsonObject } from '../../src/setup-code';
 
 export interface PreviousCode {
@@ -5,6 +6,10 @@ export interface PreviousCode {
   host: string;
   /** What the app holds once it has accepted this code. */
   binding: CurrentBinding;
+}
+
+export function readPreviousCode(filePath: string, now: Date): PreviousCode {
+  return parsePreviousCode(readFileSync(filePath, 'utf8'), now);
 }
 
 /** The signature is not checked: a code that rotated `k` was signed with an even earlier key. */

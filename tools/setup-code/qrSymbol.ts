@@ -1,4 +1,4 @@
-import { correction, generate, mode } from 'lean-qr';
+import { correction, generate, mode, type Correction } from 'lean-qr';
 
 /** Rows of modules, quiet zone included. A dark module is `true`. */
 export type QrSymbol = boolean[][];
@@ -8,8 +8,17 @@ export const maxSymbolBytes = 2953;
 const maxLevelMBytes = 2331;
 const quietZoneModules = 4;
 
-export function createQrSymbol(asciiText: string): QrSymbol {
-  const minCorrectionLevel = asciiText.length <= maxLevelMBytes ? correction.M : correction.L;
+/** Uses level M, which survives 15% damage, unless `asciiText` fits only level L. */
+export function createPrintSymbol(asciiText: string): QrSymbol {
+  return createSymbol(asciiText, asciiText.length <= maxLevelMBytes ? correction.M : correction.L);
+}
+
+/** Uses level L, so that up to 425 bytes fit a terminal of 80 columns. */
+export function createTerminalSymbol(asciiText: string): QrSymbol {
+  return createSymbol(asciiText, correction.L);
+}
+
+function createSymbol(asciiText: string, minCorrectionLevel: Correction): QrSymbol {
   const bitmap = generate(mode.ascii(asciiText), { minCorrectionLevel });
   const coordinates = Array.from(
     { length: bitmap.size + 2 * quietZoneModules },

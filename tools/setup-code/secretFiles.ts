@@ -17,6 +17,8 @@ export interface SecretFile {
   namePattern?: string;
 }
 
+const ignoreComment = '# Setup codes hold secrets.';
+
 export function checkFileIsNew(filePath: string): void {
   if (lstatSync(filePath, { throwIfNoEntry: false })) {
     throw new Error(`${filePath} already exists; output is never overwritten`);
@@ -27,8 +29,7 @@ export function checkFileIsNew(filePath: string): void {
 export function writeSecretFiles(files: SecretFile[]): void {
   files.forEach(({ filePath }) => checkFileIsNew(filePath));
   for (const directory of new Set(files.map(({ filePath }) => path.dirname(filePath)))) {
-    mkdirSync(directory, { recursive: true, mode: 0o700 });
-    excludeFromGit(
+    prepareDirectory(
       directory,
       files.filter(({ filePath }) => path.dirname(filePath) === directory).map(getNamePattern),
     );
@@ -45,6 +46,16 @@ export function writeSecretFiles(files: SecretFile[]): void {
   } catch (error) {
     createdPaths.forEach((filePath) => rmSync(filePath));
     throw error;
+  }
+}
+
+function prepareDirectory(directory: string, namePatterns: string[]): void {
+  const isNewDirectory = mkdirSync(directory, { recursive: true, mode: 0o700 }) !== undefined;
+  if (isNewDirectory) {
+    // This file also takes effect if the directory moves into a repository later.
+    writeFileSync(path.join(directory, '.gitignore'), `${ignoreComment}\n*\n`, { mode: 0o600 });
+  } else {
+    excludeFromGit(directory, namePatterns);
   }
 }
 
@@ -71,5 +82,5 @@ function excludeFromGit(directory: string, namePatterns: string[]): void {
     (pattern) => `/${escapeGitPattern(prefix)}${pattern}`,
   );
   mkdirSync(path.dirname(excludePath), { recursive: true });
-  appendFileSync(excludePath, `\n# Setup codes hold secrets.\n${lines.join('\n')}\n`);
+  appendFileSync(excludePath, `\n${ignoreComment}\n${lines.join('\n')}\n`);
 }

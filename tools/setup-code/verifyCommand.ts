@@ -6,7 +6,7 @@ import {
   type JsonObject,
   type Verdict,
 } from '../../src/setup-code';
-import { parsePreviousCode } from './previousCode';
+import { readPreviousCode } from './previousCode';
 import { formatSummary } from './summary';
 
 interface VerifyOptions {
@@ -25,9 +25,7 @@ function verifyCode(filePath: string, options: VerifyOptions): void {
   const now = new Date();
   const text = readFileSync(filePath, 'utf8');
   const currentBinding =
-    options.previous === undefined
-      ? null
-      : parsePreviousCode(readFileSync(options.previous, 'utf8'), now).binding;
+    options.previous === undefined ? null : readPreviousCode(options.previous, now).binding;
   const verdict = verifySetupCode(text, now, currentBinding);
 
   console.log(options.json ? formatVerdictJson(verdict) : explainVerdict(verdict, text));
@@ -44,7 +42,7 @@ function explainVerdict(verdict: Verdict, text: string): string {
   if (verdict.reason !== 'invalid_signature') return explanation;
   return [
     explanation,
-    'A code that rotates k is valid only with --previous set to the code before it.',
+    'A code that rotates k verifies only with --previous set to the code before it.',
     '',
     'Canonical JSON, which holds the secrets:',
     getCanonicalJson(JSON.parse(text.trim()) as JsonObject),

@@ -1,0 +1,108 @@
+import { verifySetupCode } from '../../src/setup-code';
+import { CommandFixture } from '../../test/support/CommandFixture';
+import { createSetupCodeText } from '../../test/support/setupCodes';
+
+const url = 'https://hooks.fleet.example/secret-path';
+
+const fixture = new CommandFixture();
+beforeEach(() => fixture.setUp());
+afterEach(() => fixture.tearDown());
+
+function runCreate(extraArguments = [], options) {
+  return fixture.runCommand(
+    ['create', '--url', url, '--json', 'van.json', ...extraArguments],
+    options,
+  );
+}
+
+test('a URL alone gives a code that the app accepts', () => {
+  runCreate();
+
+  expect(verifySetupCode(fixture.readFile('van.json'), new Date(), null).isAccepted).toBe(true);
+});
+
+test('the options set every field', () => {
+  runCreate([
+    ...['--provider-id', 'fleet', '--serial', 'BG12-A34567', '--signing-key', 'key'],
+    ...['--binding-version', '7', '--issued-at', '1000', '--events', 'Single, hold'],
+    ...['--token', '0012', '--token-header-name', 'X-Key'],
+    ...['--header', 'X-Depot: 4', '--header', 'X-Link:https://a.example'],
+    ...['--body-template', '{"text":"{{event}}"}', '--ttl-seconds', '30'],
+    ...['--accept-redirect', '--send-single-on-release'],
+  ]);
+
+  expect(fixture.readJson('van.json')).toEqual({
+    v: 1,
+    pid: 'fleet',
+    url,
+    tok: '0012',
+    k: 'key',
+    ev: ['single', 'hold'],
+    bind: 'BG12-A34567',
+    ver: 7,
+    iat: 1000,
+    token_header_name: 'X-Key',
+    headers: { 'X-Depot': '4', 'X-Link': 'https://a.example' },
+    body_template: { text: '{{event}}' },
+    accept_redirect: true,
+    ttl_seconds: 30,
+    send_single_on_release: true,
+    sig: expect.any(String),
+  });
+});
+
+test('the token can come from the environment', () => {
+  runCreate([], { env: { SETUP_CODE_TOKEN: 'from-environment' } });
+
+  expect(fixture.readJson('van.json').tok).toBe('from-environment');
+});
+
+test('a token from standard input loses its line end', () => {
+  runCreate(['--token-stdin'], { input: 'from-input\r\n' });
+
+  expect(fixture.readJson('van.json').tok).toBe('from-input');
+});
+
+test('--previous rotates the token in one step', () => {
+  fixture.writeFile('old.json', createSetupCodeText());
+
+  fixture.runCommand(['create', '--previous', 'old.json', '--token', 'new', '--json', 'new.json']);
+
+  expect(fixture.readJson('new.json')).toMatchObject({ pid: 'fleet.example', tok: 'new', ver: 2 });
+});
+
+test('the printed text holds no URL path, token or key', () => {
+  const { stdout, stderr } = runCreate(['--token', 'secret-token', '--signing-key', 'secret-key']);
+
+  expect(stdout).toContain('hooks.fleet.example');
+  expect(stdout + stderr).not.toContain('secret-');
+});
+
+test('an implausible serial gets a warning', () => {
+  expect(runCreate(['--serial', '34567'])).toMatchObject({
+    status: 0,
+    stderr: expect.stringContaining('warning: the serial does not have the form'),
+  });
+});
+
+test('without --url or --previous, the error names both', () => {
+  expect(fixture.runCommand(['create'])).toMatchObject({
+    status: 1,
+    stderr: 'error: pass --url <url> or --previous <file>\n',
+  });
+});
+
+test.each([
+  [['--token', ''], 'the token is empty'],
+  [['--token-stdin'], 'the token is empty'],
+  [['--rotate-key'], '--rotate-key and --omit need --previous'],
+  [['--ttl-seconds', '30s'], 'Expected a non-negative integer'],
+  [['--header', 'X-Depot=4'], 'Expected "Name: value"'],
+  [['--header', 'X-Depot: 4', '--header', 'X-Depot: 5'], 'X-Depot is already set'],
+  [['--body-template', '{text}'], "option '--body-template <json>' argument '{text}' is invalid"],
+])('%j is an error that writes nothing', (extraArguments, expectedMessage) => {
+  const result = runCreate(extraArguments);
+
+  expect(result).toMatchObject({ status: 1, stderr: expect.stringContaining(expectedMessage) });
+  expect(fixture.listFiles()).toEqual([]);
+});
