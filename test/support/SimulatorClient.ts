@@ -51,6 +51,11 @@ export class SimulatorClient extends RelayClient {
     await this.callMethod('simulatePress', press);
   }
 
+  /** `relay-harness` only. Resolves to the monotonic time of the SDK callback, in milliseconds. */
+  async simulateTimedPress(press: SimulatedPress): Promise<number> {
+    return (await this.callMethod('simulateTimedPress', press)) as number;
+  }
+
   async setBluetoothState(state: DeviceState['bluetoothState']): Promise<void> {
     await this.callMethod('setBluetoothState', { state });
   }
