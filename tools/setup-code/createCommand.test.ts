@@ -51,6 +51,12 @@ test('the options set every field', () => {
   });
 });
 
+test('--svg writes a symbol on a white background, so that it scans on a dark page', () => {
+  runCreate(['--svg', 'van.svg']);
+
+  expect(fixture.readFile('van.svg')).toMatch(/^<svg .*fill="white".*<path .*fill="black"/);
+});
+
 test('the token can come from the environment', () => {
   runCreate([], { env: { SETUP_CODE_TOKEN: 'from-environment' } });
 

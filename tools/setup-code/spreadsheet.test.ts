@@ -67,7 +67,6 @@ test('an unknown column is reported as ignored', () => {
 test.each([
   ['an empty url', 'label,url\nVan,', 'the url cell is empty'],
   ['an unquoted delimiter', `url,token\n${url},ab,cd`, 'more cells than the header has'],
-  ['a quote that the next row closes', `label,url\n"A,${url}\n"B",${url}`, 'mark is unclosed'],
   ['Latin-1 text', Buffer.from(csv, 'latin1'), 'save the file as "CSV UTF-8"'],
 ])('a row with %s gets an error', (_, content, expectedMessage) => {
   expect(parseRows(content)[0].error).toContain(expectedMessage);
@@ -76,6 +75,7 @@ test.each([
 test.each([
   ['no content', '', 'no column is named "url"'],
   ['no header', `Van,${url}`, 'no column is named "url"'],
+  ['a quote that would join two rows', `label,url\n"A,${url}\n"B",${url}`, 'line 2: a quotation'],
   ['no rows', 'label,url\n\n', 'the file has no rows below its header'],
   ['two url columns', `url,URL\n${url},${url}`, 'line 1: 2 columns are named "url"'],
   ['a misnamed column', `url,API token\n${url},a`, 'rename the column "api token" to "token"'],

@@ -18,8 +18,6 @@ interface CsvRecord {
 
 const delimiters = [',', ';', '\t', '|'];
 const maxHeaderLineNumber = 100;
-// A URL, then a line break.
-const mergedRowsPattern = /https:\/\/.*[\r\n]/;
 const csvOptions: Options = {
   bom: true,
   trim: true,
@@ -119,9 +117,6 @@ function createRow({ lineNumber, cells }: CsvRecord, headerNames: string[]): Spr
       ...row,
       error: 'more cells than the header has; quote a cell that holds the delimiter',
     };
-  }
-  if (mergedRowsPattern.test(row.label)) {
-    return { ...row, error: 'a quotation mark is unclosed, so the label holds the next row' };
   }
   if (columnNames.some((columnName) => getCell(columnName).includes('\ufffd'))) {
     return { ...row, error: 'the text is not UTF-8; save the file as "CSV UTF-8"' };
