@@ -122,7 +122,7 @@ describe('the body', () => {
 
   test('changes only the placeholders of any accepted text', async () => {
     const texts = fc
-      .string({ unit: fc.constantFrom('{', '}', '{{', '}}', 'a', 'é', '😀', '{{event}}') })
+      .string({ unit: fc.constantFrom('{', '}', '{{', '}}', 'a', '\u0301', '😀', '{{event}}') })
       .filter((text) => verifyFields({ body_template: { text } }).isAccepted);
     const property = fc.asyncProperty(texts, async (text) => {
       expect(await receiveBody({ text })).toEqual({ text: text.replaceAll('{{event}}', 'single') });
