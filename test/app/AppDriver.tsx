@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
-import type { PressType, RelayChannel } from '../../modules/relay';
+import type { PressType } from '../../modules/relay';
 import type { AppActivity } from '../../src/services/Services';
 import { ServicesContext } from '../../src/services/ServicesContext';
-import { SimulatorClient, type SimulatedButton } from '../support/SimulatorClient';
+import type { SimulatedButton, SimulatorClient } from '../support/SimulatorClient';
 import { createStandInPhone } from './createStandInPhone';
 
 export const van = { buttonId: 'van', serial: 'BG12-A34567', batteryVoltage: 3 };
@@ -12,12 +12,10 @@ export const gate = { buttonId: 'gate', serial: 'BG12-B76543', batteryVoltage: 3
 
 /** Renders the real routes on any engine, and acts on them as the user and the phone do. */
 export class AppDriver {
-  readonly relay: SimulatorClient;
   readonly phone: ReturnType<typeof createStandInPhone>;
 
-  constructor(channel: RelayChannel) {
-    this.relay = new SimulatorClient(channel);
-    this.phone = createStandInPhone(this.relay);
+  constructor(readonly relay: SimulatorClient) {
+    this.phone = createStandInPhone(relay);
   }
 
   /** Launches the app, and opens the screen at `url` above Home. */

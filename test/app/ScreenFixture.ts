@@ -8,6 +8,7 @@ import type {
   Settings,
 } from '../../modules/relay';
 import { FakeRelay } from '../stand-ins/FakeRelay';
+import { SimulatorClient } from '../support/SimulatorClient';
 import { defaultSetupCodeFields } from '../support/setupCodes';
 import { AppDriver, van } from './AppDriver';
 import { InterceptingChannel } from './InterceptingChannel';
@@ -33,7 +34,7 @@ export class ScreenFixture extends AppDriver {
     readonly postRequest = jest.fn().mockResolvedValue({ httpStatus: 200 }),
     readonly channel = new InterceptingChannel(new FakeRelay(postRequest)),
   ) {
-    super(channel);
+    super(new SimulatorClient(channel));
     jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
   }
 
