@@ -68,6 +68,15 @@ test('a longer read asks the engine only for the missing events', async () => {
   ]);
 });
 
+test('changes to events that were never read are not cached', async () => {
+  const { app, cache, readEvents } = await createCache();
+  const [newestEvent] = await readEvents({}, 1);
+
+  await act(() => app.relay.resendEvents({ allFailed: true }));
+
+  expect(cache.indexes.getSliceRowIds('eventsByFilter', getFilterId({}))).toEqual([newestEvent.id]);
+});
+
 test('an event that is deleted while its page is loading stays deleted', async () => {
   const { app, readEvents } = await createCache();
   app.channel.transformResults('listEvents', (result) => {

@@ -29,7 +29,8 @@ export class EventCache {
     this.indexes = createIndexes(store).setIndexDefinition(
       'eventsByFilter',
       'events',
-      (getCell) => listMatchingFilterIds(getCell('buttonId') as string, getCell('status')),
+      (getCell) =>
+        listMatchingFilters(getCell('buttonId') as string, getCell('status')).map(getFilterId),
       (getCell) => -(getCell('sequence') as number),
     );
   }
@@ -80,6 +81,12 @@ export class EventCache {
     return minSequence as number | undefined;
   }
 
+  private isInLoadedRange({ buttonId, status, sequence }: RelayEvent): boolean {
+    return listMatchingFilters(buttonId, status).some(
+      (filter) => sequence >= (this.getMinSequence(filter) ?? Infinity),
+    );
+  }
+
   private listLoadedIds(filter: EventFilter): string[] {
     const eventIds = this.indexes.getSliceRowIds('eventsByFilter', getFilterId(filter));
     return this.selectIdsInRange(eventIds, this.getMinSequence(filter));
@@ -114,7 +121,10 @@ export class EventCache {
   }
 
   private writeChanges({ changedEvents, deletedEventIds }: EventChanges): void {
-    changedEvents.forEach((event) => this.store.setRow('events', event.id, event));
+    // "Resend all failed" can change thousands of events that no screen has asked for.
+    changedEvents
+      .filter((event) => this.store.hasRow('events', event.id) || this.isInLoadedRange(event))
+      .forEach((event) => this.store.setRow('events', event.id, event));
     deletedEventIds.forEach((eventId) => this.store.delRow('events', eventId));
   }
 
@@ -133,8 +143,8 @@ export class EventCache {
   }
 }
 
-function listMatchingFilterIds(buttonId: string, status: unknown): string[] {
+function listMatchingFilters(buttonId: string, status: unknown): EventFilter[] {
   const filters: EventFilter[] = [{}, { buttonId }];
   if (status === 'failed') filters.push({ failuresOnly: true }, { buttonId, failuresOnly: true });
-  return filters.map(getFilterId);
+  return filters;
 }
