@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { gate } from '../test/app/AppDriver';
 import { ScreenFixture } from '../test/app/ScreenFixture';
+import { createSetupCodeText } from '../test/support/setupCodes';
+import { palettes } from './ui/theme';
 
 let app: ScreenFixture;
 beforeEach(async () => {
@@ -9,16 +12,39 @@ beforeEach(async () => {
   await app.pressWithResponse(500);
 });
 
+/** Returns the prop `name` of the last native view that has it, which is on the top screen. */
+function getTopmostProp(name) {
+  return screen.container.queryAll(({ props }) => name in props).at(-1).props[name];
+}
+
+const getScrollView = () =>
+  screen.container.queryAll(({ type }) => type === 'RCTScrollView').at(-1);
+
+async function openNameForm() {
+  await app.openApp('/pair');
+  await app.holdButtonForPairing(gate);
+}
+
 describe.each([
-  '/',
-  '/scan',
-  '/confirm',
-  '/buttons/van',
-  '/buttons/van/rename',
-  '/events',
-  '/settings',
-])('%s', (url) => {
-  beforeEach(() => app.openApp(url));
+  ['Home', 'push', () => app.openApp()],
+  ['Pair Button', 'push', openNameForm],
+  ['Scan QR', 'push', () => app.openApp('/scan')],
+  ['Setup Code', 'modal', () => app.openScannedCode(createSetupCodeText({ ver: 2 }))],
+  ['Button Detail', 'push', () => app.openApp('/buttons/van')],
+  ['Rename', 'modal', () => app.openApp('/buttons/van/rename')],
+  ['Event Log', 'push', () => app.openApp('/events')],
+  ['Event Detail', 'push', async () => app.openApp(`/events/${(await app.getNewestEvent()).id}`)],
+  ['Settings', 'push', () => app.openApp('/settings')],
+])('%s', (_title, presentation, openScreen) => {
+  beforeEach(() => openScreen());
+
+  test(`has the native presentation "${presentation}"`, () => {
+    expect(getTopmostProp('stackPresentation')).toBe(presentation);
+  });
+
+  test('scrolls inside the safe area', () => {
+    expect(getScrollView()).toHaveProp('contentInsetAdjustmentBehavior', 'automatic');
+  });
 
   test('has controls of at least 44 pt', () => {
     for (const control of screen.getAllByRole('button')) {
@@ -27,8 +53,31 @@ describe.each([
   });
 
   test('names each control for VoiceOver', () => {
-    for (const control of screen.getAllByRole('button')) expect(control).toHaveAccessibleName();
+    for (const control of screen.getAllByRole(/^(button|switch)$/)) {
+      expect(control).toHaveAccessibleName();
+    }
   });
+
+  test('lets all text scale and wrap', () => {
+    for (const text of screen.getAllByText(/./)) {
+      expect(text).not.toHaveProp('allowFontScaling', false);
+      expect(text).not.toHaveProp('numberOfLines');
+    }
+  });
+});
+
+test('the name form scrolls clear of the keyboard', async () => {
+  await openNameForm();
+
+  expect(getScrollView()).toHaveProp('automaticallyAdjustKeyboardInsets', true);
+});
+
+test.each(['dark', 'light'])('text follows the %s appearance', async (colorScheme) => {
+  jest.mocked(useColorScheme).mockReturnValue(colorScheme);
+
+  await app.openApp();
+
+  expect(screen.getByText('Van')).toHaveStyle({ color: palettes.screen[colorScheme].text });
 });
 
 test('a link from another app opens Home', async () => {

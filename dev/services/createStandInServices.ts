@@ -4,6 +4,7 @@ import { SymbolImage } from './SymbolImage';
 import { createCamera } from './createCamera';
 import { createSystem } from './createSystem';
 import { dialogs } from './dialogs';
+import './controls.css';
 import './fonts.css';
 
 export function createStandInServices(): Services {

@@ -62,7 +62,7 @@ export interface Dialogs {
 /** The app is `inactive` under a system prompt (Face ID included) and in the app switcher. */
 export type AppActivity = 'active' | 'inactive' | 'background';
 
-export type AuthenticationResult = 'authenticated' | 'rejected' | 'noPasscode';
+type AuthenticationResult = 'authenticated' | 'rejected' | 'noPasscode';
 
 export interface System {
   appVersion: string;

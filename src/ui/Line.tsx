@@ -9,6 +9,7 @@ export function Line({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
+    flexShrink: 1,
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',

@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { metrics } from './theme';
 
-interface PlainButtonProps {
+export interface PlainButtonProps {
   label: string;
   /** Drawn instead of `label`, which VoiceOver still reads. */
   symbol?: SymbolName;

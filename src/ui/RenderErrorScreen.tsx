@@ -8,7 +8,7 @@ import { Statement } from './Statement';
 /** An uncaught rendering error would end the process, and the engine with it. */
 export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
   return (
-    <Screen>
+    <Screen isCentered>
       <Statement
         icon={statusIcons.warning}
         title="This screen couldn't be shown"

@@ -29,7 +29,7 @@ export function Statement({
         {icon ? <Icon {...icon} size={48} maxScale={1} /> : illustration}
       </View>
       {caption !== undefined && (
-        <AppText variant="subheadline" color="secondaryText" isCentered>
+        <AppText variant="headline" color="secondaryText" isCentered>
           {caption}
         </AppText>
       )}

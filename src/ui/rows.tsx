@@ -96,7 +96,7 @@ export function SwitchRow({ label, value, isDisabled, onChange }: SwitchRowProps
           <Switch
             accessibilityLabel={label}
             disabled={isDisabled}
-            trackColor={{ true: colors.accent }}
+            trackColor={{ false: colors.separator, true: colors.accent }}
             value={pendingValue ?? value}
             onValueChange={changeValue}
           />

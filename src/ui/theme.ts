@@ -77,4 +77,5 @@ export const textStyles = StyleSheet.create({
   subheadline: { fontSize: 15, lineHeight: 20 },
   footnote: { fontSize: 13, lineHeight: 18 },
   code: { fontSize: 13, lineHeight: 19, fontFamily: 'Menlo' },
+  codeHeadline: { fontSize: 15, lineHeight: 20, fontFamily: 'Menlo', fontWeight: '700' },
 });

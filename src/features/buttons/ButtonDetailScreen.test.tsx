@@ -185,6 +185,15 @@ describe.each(['Unbind endpoint', 'Unpair'])('%s', (controlName) => {
   });
 });
 
+test('a button that is deleted while its screen is open says so', async () => {
+  await openBoundButton();
+  await act(() => app.relay.deleteAllData());
+
+  await app.setAppActivity('active');
+
+  expect(screen.getByText('This button was removed')).toBeVisible();
+});
+
 test('Unbind endpoint keeps the button', async () => {
   await openBoundButton();
 

@@ -11,16 +11,13 @@ import { connectionLabels, getBatteryLabel } from './buttonLabels';
 import type { ButtonSummary } from './deliveryStatus';
 
 export function ButtonRow({ button }: { button: ButtonSummary }): ReactNode {
-  const { name, lastEvent, pendingCount, waitReason } = button;
+  const { name, lastEvent } = button;
   const connection = connectionLabels[button.connectionState];
   const battery = getBatteryLabel(button);
   const host = button.binding?.host ?? 'No endpoint';
   const lastTime = lastEvent ? formatTime(lastEvent.occurredAt, 'minute') : 'No events yet';
   const lastStatus = lastEvent && eventStatusLabels[lastEvent.status];
-  const backlog =
-    pendingCount > 0 && waitReason
-      ? `${pendingCount.toLocaleString()} waiting. ${explainError({ errorCode: waitReason }).cause}`
-      : null;
+  const backlog = describeBacklog(button);
 
   return (
     <Cell
@@ -41,21 +38,28 @@ export function ButtonRow({ button }: { button: ButtonSummary }): ReactNode {
     >
       <Line>
         <AppText variant="headline">{name}</AppText>
-        <IconLabel {...connection} />
+        <Line>
+          <IconLabel {...connection} variant="footnote" />
+          {battery && <IconLabel {...battery} variant="footnote" />}
+        </Line>
       </Line>
+      <AppText variant="subheadline" color="secondaryText">
+        {host}
+      </AppText>
       <Line>
-        <AppText variant="subheadline" color="secondaryText">
-          {host}
-        </AppText>
-        {battery && <IconLabel {...battery} />}
-      </Line>
-      <Line>
-        <AppText variant="subheadline" color="secondaryText">
+        {lastStatus && <IconLabel {...lastStatus} />}
+        <AppText variant="footnote" color="secondaryText">
           {lastTime}
         </AppText>
-        {lastStatus && <IconLabel {...lastStatus} />}
       </Line>
       {backlog !== null && <AppText variant="footnote">{backlog}</AppText>}
     </Cell>
   );
+}
+
+function describeBacklog({ pendingCount, waitReason }: ButtonSummary): string | null {
+  if (pendingCount === 0 || waitReason === null) return null;
+  // Home's banner already says that the phone is offline.
+  const cause = waitReason !== 'offline' && explainError({ errorCode: waitReason }).cause;
+  return joinParts([`${pendingCount.toLocaleString()} waiting`, cause], '. ');
 }

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SymbolName } from '../../services/SymbolName';
+import { AppText } from '../../ui/AppText';
 import { ButtonDisc } from '../../ui/ButtonDisc';
 import { Icon, type IconStyle } from '../../ui/Icon';
 import { useColors } from '../../ui/theme';
 import type { DeliveryStatus } from './deliveryStatus';
 
-const nodeSize = 48;
+const nodeSize = 52;
 
 const pathDescriptions = {
   bluetooth: 'Presses stop between the button and this iPhone',
@@ -27,20 +28,38 @@ export function DeliveryPath({
       aria-label={pathDescriptions[brokenLink ?? 'none']}
       style={styles.path}
     >
-      <ButtonDisc size={nodeSize} />
+      <PathNode label="Button">
+        <ButtonDisc size={nodeSize} />
+      </PathNode>
       <PathLink icon={isBluetoothBroken ? icon : undefined} isDashed={isBluetoothBroken} />
-      <PathNode symbol="iphone" />
+      <PathNode label="iPhone">
+        <CircledSymbol symbol="iphone" />
+      </PathNode>
       <PathLink icon={isBluetoothBroken ? undefined : icon} isDashed={brokenLink === 'internet'} />
-      <PathNode symbol="server.rack" />
+      <PathNode label="Server">
+        <CircledSymbol symbol="server.rack" />
+      </PathNode>
     </View>
   );
 }
 
-function PathNode({ symbol }: { symbol: SymbolName }): ReactNode {
+/** `label` is part of a drawing of fixed size, so it scales only as far as `nodeSize` allows. */
+function PathNode({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.node}>
+      {children}
+      <AppText variant="footnote" color="secondaryText" maxFontSizeMultiplier={1.2}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+function CircledSymbol({ symbol }: { symbol: SymbolName }): ReactNode {
   const borderColor = useColors().accent;
   return (
-    <View style={[styles.node, { borderColor }]}>
-      <Icon symbol={symbol} color="accent" size={24} maxScale={1} />
+    <View style={[styles.circle, { borderColor }]}>
+      <Icon symbol={symbol} color="accent" size={26} maxScale={1} />
     </View>
   );
 }
@@ -67,8 +86,9 @@ function PathLink({ icon, isDashed }: { icon?: IconStyle; isDashed: boolean }): 
 }
 
 const styles = StyleSheet.create({
-  path: { flexDirection: 'row', alignItems: 'center', width: '100%', maxWidth: 320 },
-  node: {
+  path: { flexDirection: 'row', width: '100%', maxWidth: 300 },
+  node: { alignItems: 'center', gap: 4 },
+  circle: {
     width: nodeSize,
     height: nodeSize,
     borderRadius: nodeSize / 2,
@@ -76,7 +96,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  link: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  link: { flex: 1, flexDirection: 'row', alignItems: 'center', height: nodeSize },
   dashes: { flex: 1, flexDirection: 'row', gap: 3, paddingHorizontal: 3 },
   segment: { flex: 1, height: 2 },
 });

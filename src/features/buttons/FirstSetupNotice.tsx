@@ -16,7 +16,7 @@ export function FirstSetupNotice(): ReactNode {
   return (
     <Notice
       icon={statusIcons.information}
-      title="All set. Check it with Test fire."
+      title="All set. Try Test fire."
       message={backgroundAdvice}
     >
       <ActionRow label="Got it" onPress={() => setIsShown(false)} />

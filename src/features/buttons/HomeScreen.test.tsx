@@ -99,15 +99,15 @@ describe('a button row', () => {
     await app.openApp();
   });
 
-  test('shows the name, connection state, host and battery', () => {
-    expect(getVanRow()).toHaveTextContent(/Van.*Connected.*hooks\.fleet\.example.*100%/);
+  test('shows the name, connection state, battery and host', () => {
+    expect(getVanRow()).toHaveTextContent(/Van.*Connected.*100%.*hooks\.fleet\.example/);
   });
 
   test("shows the last event's time and result", async () => {
     await app.pressButton();
 
     const { occurredAt } = await app.getNewestEvent();
-    expect(getVanRow()).toHaveTextContent(`${formatTime(occurredAt, 'minute')}Delivered`, {
+    expect(getVanRow()).toHaveTextContent(`Delivered${formatTime(occurredAt, 'minute')}`, {
       exact: false,
     });
   });
@@ -126,6 +126,12 @@ describe('a button row', () => {
     await act(() => app.relay.updateButton({ buttonId: 'van', batteryVoltage: 0 }));
 
     expect(getVanRow()).not.toHaveTextContent(/%/);
+  });
+
+  test('says how many of its presses are waiting, and why', async () => {
+    await app.emitDeviceState({}, { pendingCount: 3, waitReason: 'connectTimeout' });
+
+    expect(getVanRow()).toHaveTextContent(/3 waiting\. The server couldn't be reached/);
   });
 
   test('opens Button Detail', async () => {

@@ -79,8 +79,8 @@ function EmptyHome(): ReactNode {
         message="Pair, then scan. After that, every press goes straight to your provider."
       />
       <Group>
-        <StepRow number={1} text="Pair your Flic button with this iPhone." />
-        <StepRow number={2} text="Scan the setup code from your provider." />
+        <StepRow number={1} text="Pair your Flic button." />
+        <StepRow number={2} text="Scan your setup code." />
       </Group>
     </>
   );

@@ -10,7 +10,7 @@ import { renameButton } from './actions';
 import { parseButtonName } from './buttonName';
 
 /** A button below the name. It saves the name, then calls `onSaved`. */
-export interface SubmitAction {
+interface SubmitAction {
   label: string;
   onSaved: () => void;
 }

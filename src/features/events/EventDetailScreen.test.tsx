@@ -25,6 +25,10 @@ describe('a failed event', () => {
     ).toBeVisible();
   });
 
+  test('names the button and the event type', () => {
+    expect(screen.getByText('Van · Single press')).toBeVisible();
+  });
+
   test('shows the attempt count, the error text, and the response code and time', () => {
     expect(screen.getByLabelText('Attempts, 1')).toBeVisible();
     expect(screen.getByLabelText('Error, HTTP 401')).toBeVisible();

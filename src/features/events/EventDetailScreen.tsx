@@ -52,6 +52,7 @@ function EventSections({ event, request, attempts }: EventDetail): ReactNode {
     <>
       <AnnouncedStatement
         icon={{ symbol, color }}
+        caption={`${event.buttonName} · ${eventTypeLabels[event.type]}`}
         title={statusLabel}
         message={getEventMessage(event, waitReason)}
       />
@@ -65,8 +66,7 @@ function EventSections({ event, request, attempts }: EventDetail): ReactNode {
         />
       )}
       <Group>
-        <ValueRow label="Button" value={event.buttonName} />
-        <ValueRow label={eventTypeLabels[event.type]} value={formatTime(event.occurredAt)} />
+        <ValueRow label="Time" value={formatTime(event.occurredAt)} />
         {event.deliveredAt !== null && (
           <ValueRow label="Delivered" value={formatTime(event.deliveredAt)} />
         )}

@@ -31,10 +31,11 @@ describe('an open log', () => {
     expect(listRows()).toEqual(['Hold, Gate, Delivered', 'Double press, Van, Delivered']);
   });
 
-  test("shows an event's time, HTTP code and latency", async () => {
+  test("shows an event's button, time, HTTP code and latency", async () => {
     await app.pressWithResponse(201);
 
-    expect(screen.getByText(formatTime((await app.getNewestEvent()).occurredAt))).toBeVisible();
+    const { occurredAt } = await app.getNewestEvent();
+    expect(screen.getByText(`Van · ${formatTime(occurredAt)}`)).toBeVisible();
     expect(screen.getByText(/^HTTP 201 · \d+ ms$/)).toBeVisible();
   });
 

@@ -42,7 +42,7 @@ export function EventLogScreen(): ReactNode {
         keyExtractor={(eventId) => eventId}
         renderItem={({ item: eventId, index }) => (
           <Group isFirst={index === 0} isLast={isLoaded && index === eventIds.length - 1}>
-            <EventRow eventId={eventId} />
+            <EventRow eventId={eventId} showsButtonName />
           </Group>
         )}
         onEndReached={loadNextPage}

@@ -9,8 +9,16 @@ import { formatTime, joinParts } from '../../ui/format';
 import { explainError, getCurrentError } from './deliveryMessages';
 import { eventStatusLabels, eventTypeLabels, formatResponse } from './eventLabels';
 
+interface EventRowProps {
+  eventId: string;
+  showsButtonName?: boolean;
+}
+
 /** Subscribes to its own event, so that one changed event renders one row. */
-export const EventRow = memo(function EventRow({ eventId }: { eventId: string }): ReactNode {
+export const EventRow = memo(function EventRow({
+  eventId,
+  showsButtonName,
+}: EventRowProps): ReactNode {
   const event = useEvent(eventId);
   const waitReason = useWaitReason(event);
   if (!event) return null;
@@ -32,14 +40,12 @@ export const EventRow = memo(function EventRow({ eventId }: { eventId: string })
       onPress={() => router.navigate(`/events/${eventId}`)}
     >
       <Line>
-        <AppText>
-          {typeLabel} · {event.buttonName}
-        </AppText>
+        <AppText>{typeLabel}</AppText>
         <IconLabel {...status} />
       </Line>
       <Line>
         <AppText variant="footnote" color="secondaryText">
-          {time}
+          {joinParts([showsButtonName && event.buttonName, time], ' · ')}
         </AppText>
         {response !== '' && (
           <AppText variant="footnote" color="secondaryText">

@@ -142,6 +142,14 @@ describe('once a button has paired', () => {
     expect(screen).toHavePathnameWithParams('/scan?buttonId=van');
   });
 
+  test('a name of only spaces keeps the form open, with its error', async () => {
+    await app.typeName('   ');
+
+    await app.tapControl('Scan setup code');
+
+    expect(screen.getByText('Enter a name.')).toBeVisible();
+  });
+
   test('"Later" shows the named button on Home', async () => {
     await app.typeName('Van');
 

@@ -65,13 +65,22 @@ export function Viewfinder({ instruction, onCodeScanned }: ViewfinderProps): Rea
             onError={() => setHasFailed(true)}
           />
         )}
-        <View style={styles.frame} />
+        <FrameCorners />
       </View>
       <AppText variant="subheadline" color="secondaryText" isCentered>
         {instruction}
       </AppText>
     </ActionStack>
   );
+}
+
+/** Draws one corner bracket four times, each rotated about the center of the frame. */
+function FrameCorners(): ReactNode {
+  return ['0deg', '90deg', '180deg', '270deg'].map((rotate) => (
+    <View key={rotate} style={[styles.frame, { transform: [{ rotate }] }]}>
+      <View style={styles.corner} />
+    </View>
+  ));
 }
 
 const styles = StyleSheet.create({
@@ -83,12 +92,13 @@ const styles = StyleSheet.create({
     borderRadius: metrics.cornerRadius,
     backgroundColor: viewfinderColors.background,
   },
-  frame: {
-    width: '72%',
-    aspectRatio: 1,
-    borderWidth: 3,
-    borderRadius: 24,
+  frame: { position: 'absolute', inset: '16%', pointerEvents: 'none' },
+  corner: {
+    width: 48,
+    height: 48,
+    borderTopWidth: 4,
+    borderLeftWidth: 4,
+    borderTopLeftRadius: 20,
     borderColor: viewfinderColors.frame,
-    pointerEvents: 'none',
   },
 });

@@ -36,7 +36,7 @@ export function PayloadFormatScreen(): ReactNode {
 function FieldRows({ fields }: { fields: typeof requestBodyFields }): ReactNode {
   return fields.map(({ name, description }) => (
     <Cell key={name} accessibilityLabel={`${name}, ${description}`}>
-      <AppText variant="code" color="accent">
+      <AppText variant="codeHeadline" color="accent">
         {name}
       </AppText>
       <AppText variant="subheadline">{description}</AppText>

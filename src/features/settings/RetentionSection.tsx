@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { useSettings } from '../../store/selectors';
 import { AppText } from '../../ui/AppText';
 import { Cell } from '../../ui/Cell';
-import { PlainButton } from '../../ui/PlainButton';
 import { Section } from '../../ui/Section';
-import { Toolbar } from '../../ui/Toolbar';
+import { Stepper } from '../../ui/Stepper';
 import { formatCount } from '../../ui/format';
 import { useUpdateSettings } from './useUpdateSettings';
 
@@ -28,20 +27,18 @@ export function RetentionSection(): ReactNode {
     >
       <Cell
         accessory={
-          <Toolbar>
-            <PlainButton
-              label="Fewer days"
-              symbol="minus"
-              isDisabled={retentionDays <= minDays}
-              onPress={() => addDays(-1)}
-            />
-            <PlainButton
-              label="More days"
-              symbol="plus"
-              isDisabled={retentionDays >= maxDays}
-              onPress={() => addDays(1)}
-            />
-          </Toolbar>
+          <Stepper
+            decrement={{
+              label: 'Fewer days',
+              isDisabled: retentionDays <= minDays,
+              onPress: () => addDays(-1),
+            }}
+            increment={{
+              label: 'More days',
+              isDisabled: retentionDays >= maxDays,
+              onPress: () => addDays(1),
+            }}
+          />
         }
       >
         <AppText>Keep events for {formatCount(retentionDays, 'day')}</AppText>

@@ -20,7 +20,7 @@ export function StorageGuard({ children }: { children: ReactNode }): ReactNode {
       return <Screen />;
     case 'failed':
       return (
-        <Screen>
+        <Screen isCentered>
           <Statement
             icon={statusIcons.warning}
             title="Couldn't open your data"
