@@ -47,7 +47,10 @@ describeOnLinux('on a full disk', () => {
   });
 
   test('setConfiguration fails with diskFull', async () => {
-    const saved = engine.relay.setConfiguration(engine.createConfiguration(null));
+    // A smaller write could fit in the rest of the log file's last block.
+    const configuration = engine.createConfiguration({ providerId: 'p'.repeat(4096) });
+
+    const saved = engine.relay.setConfiguration(configuration);
 
     expect(await saved.catch(getStorageErrorCode)).toBe('diskFull');
   });
