@@ -18,7 +18,7 @@ export type LoadState =
 
 export type PhoneState = Omit<DeviceState, 'buttons'> & { isOnline: boolean };
 
-const initialConfiguration: Configuration = {
+export const initialConfiguration: Configuration = {
   settings: {
     notifyOnFailure: true,
     notifyOnDelivery: false,

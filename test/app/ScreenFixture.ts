@@ -1,12 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import type {
-  Binding,
-  ButtonState,
-  Configuration,
-  DeviceState,
-  Settings,
-} from '../../modules/relay';
+import type { Binding, ButtonState, DeviceState, Settings } from '../../modules/relay';
+import { initialConfiguration } from '../../src/store/AppStore';
 import { FakeRelay } from '../stand-ins/FakeRelay';
 import { SimulatorClient } from '../support/SimulatorClient';
 import { defaultSetupCodeFields } from '../support/setupCodes';
@@ -14,16 +9,6 @@ import { AppDriver, van } from './AppDriver';
 import { InterceptingChannel } from './InterceptingChannel';
 
 const savedAt = '2026-01-01T00:00:00.000Z';
-
-const emptyConfiguration: Configuration = {
-  settings: {
-    notifyOnFailure: true,
-    notifyOnDelivery: false,
-    retentionDays: 7,
-    firstRunDone: false,
-  },
-  buttons: [],
-};
 
 type BindingOptions = Partial<Binding> & { url?: string; token?: string | null };
 
@@ -40,7 +25,7 @@ export class ScreenFixture extends AppDriver {
 
   async seedButton(hardware = van, name = 'Van', binding: Binding | null = null) {
     const { buttonId: id, serial } = hardware;
-    const current = (await this.relay.getConfiguration()) ?? emptyConfiguration;
+    const current = (await this.relay.getConfiguration()) ?? initialConfiguration;
     const buttons = [...current.buttons, { id, serial, name, pairedAt: savedAt, binding }];
     await this.relay.addButton(hardware);
     await this.relay.setConfiguration({ ...current, buttons });
@@ -74,7 +59,7 @@ export class ScreenFixture extends AppDriver {
   }
 
   async seedSettings(changes: Partial<Settings>) {
-    const current = (await this.relay.getConfiguration()) ?? emptyConfiguration;
+    const current = (await this.relay.getConfiguration()) ?? initialConfiguration;
     await this.relay.setConfiguration({
       ...current,
       settings: { ...current.settings, ...changes },
