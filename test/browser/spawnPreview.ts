@@ -41,5 +41,3 @@ export async function startPreview(commandArguments: string[] = []) {
   const { appUrl, endpointUrl } = await client.getState();
   return { panelUrl, appUrl, endpointUrl, client, output, stopPreview };
 }
-
-export type Preview = Awaited<ReturnType<typeof startPreview>>;
