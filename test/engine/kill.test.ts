@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buttonId } from '../contract/RelayFixture';
 import { waitUntil } from '../support/waitUntil';
 import { EngineFixture } from './EngineFixture';

@@ -48,3 +48,12 @@ test('a launch repeats the request that a kill interrupted', async () => {
 
   expect(await waitForReceivedIds(2)).toEqual([eventId, eventId]);
 });
+
+test('a relaunch on the system clock does not move the expiry', async () => {
+  await engine.relay.setConfiguration(engine.createConfiguration({ ttlSeconds: 60 }));
+  const eventIds = await pressOffline(1);
+
+  await engine.relaunchEngine();
+
+  expect(await waitForReceivedIds(1)).toEqual(eventIds);
+});

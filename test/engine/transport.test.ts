@@ -89,10 +89,10 @@ test.each<[string, RequestListener]>([
   expect(await engine.pressAndWaitForResult()).toMatchObject({ status: 'delivered', attempts: 1 });
 });
 
-test('the final status decides after 103 Early Hints', async () => {
+test('the final status decides, also long after 103 Early Hints', async () => {
   await startServer((_, response) => {
     response.writeEarlyHints({ link: '</style.css>; rel=preload; as=style' });
-    response.writeHead(202).end();
+    setTimeout(() => response.writeHead(202).end(), 1500);
   });
 
   const event = await engine.pressAndWaitForResult();

@@ -1,4 +1,4 @@
-import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { getStorageErrorCode } from '../../modules/relay';
 import { token } from '../contract/RelayFixture';
 import { EngineFixture } from './EngineFixture';
@@ -8,28 +8,48 @@ const engine = new EngineFixture();
 /** SQLite's file header holds `user_version` at this offset. */
 const schemaVersionOffset = 60;
 
-describe.each([
-  { storageError: 'corrupt', modifyFile: (bytes: Buffer) => bytes.fill('garbage') },
-  {
-    storageError: 'newerVersion',
-    modifyFile: (bytes: Buffer) => bytes.writeUInt32BE(999, schemaVersionOffset),
-  },
-])('a database that is $storageError', ({ storageError, modifyFile }) => {
-  let databaseBytes: Buffer;
+function raiseSchemaVersion(bytes: Buffer) {
+  bytes.writeUInt32BE(999, schemaVersionOffset);
+  // The write-ahead log's copy of the header would supersede this one.
+  rmSync(`${engine.databasePath}-wal`);
+  return bytes;
+}
 
-  beforeEach(async () => {
-    await engine.setUp();
-    await engine.setUpButton();
-    await engine.harness.killProcess();
-    // The write-ahead log's pages would supersede the modified ones.
-    rmSync(`${engine.databasePath}-wal`);
-    databaseBytes = readFileSync(engine.databasePath);
-    modifyFile(databaseBytes);
-    writeFileSync(engine.databasePath, databaseBytes);
+function readDatabaseFiles() {
+  return [engine.databasePath, `${engine.databasePath}-wal`]
+    .filter(existsSync)
+    .map((filePath) => readFileSync(filePath, 'base64'));
+}
+
+beforeEach(async () => {
+  await engine.setUp();
+  await engine.setUpButton();
+  await engine.createQueuedEvent();
+  await engine.harness.killProcess();
+});
+
+afterEach(() => engine.tearDown());
+
+test('the configuration survives a damaged write-ahead log', async () => {
+  writeFileSync(`${engine.databasePath}-wal`, 'garbage');
+
+  engine.launchEngine();
+
+  expect(await engine.relay.getConfiguration()).toEqual(engine.createConfiguration());
+});
+
+describe.each([
+  ['overwritten', 'corrupt', (bytes: Buffer) => bytes.fill('garbage')],
+  ['truncated', 'corrupt', () => Buffer.alloc(0)],
+  ['from a newer version', 'newerVersion', raiseSchemaVersion],
+])('a database that is %s', (_, storageError, modifyBytes) => {
+  let fileContents: string[];
+
+  beforeEach(() => {
+    writeFileSync(engine.databasePath, modifyBytes(readFileSync(engine.databasePath)));
+    fileContents = readDatabaseFiles();
     engine.launchEngine();
   });
-
-  afterEach(() => engine.tearDown());
 
   test('is reported in the device state', async () => {
     expect(await engine.relay.getDeviceState()).toMatchObject({ storageError });
@@ -54,7 +74,7 @@ describe.each([
     ]);
     await engine.harness.killProcess();
 
-    expect(readFileSync(engine.databasePath)).toEqual(databaseBytes);
+    expect(readDatabaseFiles()).toEqual(fileContents);
   });
 
   test('does not make the secrets count as unused', async () => {
