@@ -63,6 +63,12 @@ describe('headers', () => {
 });
 
 describe('token_header_name', () => {
+  test.each([undefined, ''])('is ignored when tok is %j', (tok) => {
+    const { setupCode } = verifyFields({ tok, token_header_name: 'X-Key' });
+
+    expect(setupCode.tokenHeaderName).toBeUndefined();
+  });
+
   test.each(['x-make-apikey', 'Authorization'])('is accepted as %s', (name) => {
     expect(verifyFields({ token_header_name: name }).setupCode.tokenHeaderName).toBe(name);
   });

@@ -65,7 +65,8 @@ function createSetupCode(payload: Payload, now: Date): SetupCode {
       hold: payload.ev.includes('hold'),
     },
     headers: (payload.headers ?? {}) as Record<string, string>,
-    tokenHeaderName: payload.token_header_name,
+    // The engine denies background uploads to a binding with `tokenHeaderName`, token or not.
+    tokenHeaderName: payload.tok ? payload.token_header_name : undefined,
     bodyTemplate: payload.body_template,
     acceptRedirect: payload.accept_redirect,
     ttlSeconds: payload.ttl_seconds,
