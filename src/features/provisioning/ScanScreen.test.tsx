@@ -42,6 +42,15 @@ describe('with the camera denied', () => {
   });
 });
 
+test('"Try again" repeats a permission request that failed', async () => {
+  app.phone.camera.requestPermission.mockRejectedValueOnce(new Error('The request failed'));
+  await app.openApp('/scan');
+
+  await app.tapControl('Try again');
+
+  expect(queryActiveCamera()).toBeVisible();
+});
+
 describe('with the camera allowed', () => {
   beforeEach(() => app.openApp('/scan'));
 
@@ -49,16 +58,24 @@ describe('with the camera allowed', () => {
     expect(app.phone.camera.requestPermission).toHaveBeenCalledTimes(1);
   });
 
-  test('30 callbacks for one code open one sheet and save once', async () => {
-    const saveCount = app.channel.listCalls('setConfiguration').length;
+  describe('30 callbacks for one code', () => {
+    beforeEach(() =>
+      act(async () => {
+        for (let index = 0; index < 30; index += 1) app.phone.events.emit('cameraCode', codeText);
+      }),
+    );
 
-    await act(async () => {
-      for (let index = 0; index < 30; index += 1) app.phone.events.emit('cameraCode', codeText);
+    test('open one sheet', () => {
+      expect(screen.getAllByText('Confirm', { includeHiddenElements: true })).toHaveLength(1);
     });
-    expect(screen.getAllByText('Confirm', { includeHiddenElements: true })).toHaveLength(1);
-    await app.tapControl('Confirm');
 
-    expect(app.channel.listCalls('setConfiguration')).toHaveLength(saveCount + 1);
+    test('are saved once', async () => {
+      const saveCount = app.channel.listCalls('setConfiguration').length;
+
+      await app.tapControl('Confirm');
+
+      expect(app.channel.listCalls('setConfiguration')).toHaveLength(saveCount + 1);
+    });
   });
 
   test('a late callback for another code does not change the open sheet', async () => {
@@ -110,6 +127,32 @@ describe('with the camera allowed', () => {
     await app.setAppActivity('background');
 
     expect(queryActiveCamera()).toBeNull();
+  });
+
+  describe.each([
+    ['Choose photo', () => app.phone.camera.scanPhoto],
+    ['Paste code', () => app.phone.system.readClipboard],
+  ])('while "%s" waits for the user', (controlName, getServiceMock) => {
+    beforeEach(async () => {
+      getServiceMock().mockReturnValue(new Promise(() => {}));
+      await app.tapControl(controlName);
+    });
+
+    test('the camera stops', () => {
+      expect(queryActiveCamera()).toBeNull();
+    });
+
+    test('a late camera callback opens no sheet', async () => {
+      await app.emitPhoneEvent('cameraCode', codeText);
+
+      expect(screen).toHavePathname('/scan');
+    });
+  });
+
+  test('the camera restarts when the photo picker is cancelled', async () => {
+    await app.tapControl('Choose photo');
+
+    expect(queryActiveCamera()).toBeVisible();
   });
 
   test('a camera that fails to start can be tried again', async () => {

@@ -8,11 +8,12 @@ import { useScanHandlers } from './useScanHandlers';
 /** With `buttonId`, that button is the target of a code that names no serial. */
 export function ScanScreen({ buttonId }: { buttonId?: string }): ReactNode {
   const button = useButton(buttonId);
-  const { handleCameraCode, choosePhoto, pasteCode } = useScanHandlers(buttonId);
+  const { handleCameraCode, choosePhoto, pasteCode, isImporting } = useScanHandlers(buttonId);
   return (
     <Screen>
       <Viewfinder
         instruction={`Point the camera at the setup code${button ? ` for ${button.name}` : ''}.`}
+        isPaused={isImporting}
         onCodeScanned={handleCameraCode}
       />
       <ActionStack>

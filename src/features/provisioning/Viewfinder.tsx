@@ -12,13 +12,14 @@ import { metrics, viewfinderColors } from '../../ui/theme';
 
 interface ViewfinderProps {
   instruction: string;
+  isPaused: boolean;
   onCodeScanned: (text: string) => void;
 }
 
 const cameraIcon: IconStyle = { symbol: 'camera', color: 'secondaryText' };
 
 /** Asks for the camera, and runs it only while this screen is visible. */
-export function Viewfinder({ instruction, onCodeScanned }: ViewfinderProps): ReactNode {
+export function Viewfinder({ instruction, isPaused, onCodeScanned }: ViewfinderProps): ReactNode {
   const { camera, system } = useServices();
   const { status, requestPermission } = usePermission(camera);
   const isFocused = useIsFocused();
@@ -27,8 +28,9 @@ export function Viewfinder({ instruction, onCodeScanned }: ViewfinderProps): Rea
 
   useAppActivity((activity) => setIsInBackground(activity === 'background'));
   useEffect(() => {
-    if (status === 'undetermined') requestPermission().catch(() => setHasFailed(true));
-  }, [status, requestPermission]);
+    if (status === 'undetermined' && !hasFailed)
+      requestPermission().catch(() => setHasFailed(true));
+  }, [status, hasFailed, requestPermission]);
 
   if (status === 'denied') {
     return (
@@ -59,7 +61,7 @@ export function Viewfinder({ instruction, onCodeScanned }: ViewfinderProps): Rea
       <View accessible role="img" aria-label="Camera viewfinder" style={styles.viewfinder}>
         {status === 'granted' && (
           <camera.CodeScanner
-            isActive={isFocused && !isInBackground}
+            isActive={isFocused && !isInBackground && !isPaused}
             style={StyleSheet.absoluteFill}
             onCodeScanned={onCodeScanned}
             onError={() => setHasFailed(true)}

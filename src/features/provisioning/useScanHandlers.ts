@@ -13,6 +13,8 @@ interface ScanHandlers {
   handleCameraCode: (text: string) => void;
   choosePhoto: () => void;
   pasteCode: () => void;
+  /** True while `choosePhoto` or `pasteCode` runs, including its picker, prompt or alert. */
+  isImporting: boolean;
 }
 
 /** Opens one confirmation sheet for a code from the camera, a photo or the clipboard. */
@@ -41,12 +43,7 @@ export function useScanHandlers(buttonId: string | undefined): ScanHandlers {
     router.navigate('/confirm');
   }
 
-  function handleCameraCode(text: string): void {
-    const { lastText, focusedAt } = scanner.current;
-    if (text !== lastText || Date.now() - focusedAt >= rescanDelayMs) openSheet(text);
-  }
-
-  const [choosePhoto] = useAction("Couldn't read the photo", async () => {
+  const [choosePhoto, isReadingPhoto] = useAction("Couldn't read the photo", async () => {
     const texts = await camera.scanPhoto();
     if (!texts) return;
     const setupCodeTexts = texts.filter((text) => parseSetupCode(text, new Date()).isAccepted);
@@ -64,7 +61,7 @@ export function useScanHandlers(buttonId: string | undefined): ScanHandlers {
     });
   });
 
-  const [pasteCode] = useAction("Couldn't paste", async () => {
+  const [pasteCode, isPasting] = useAction("Couldn't paste", async () => {
     const text = await system.readClipboard();
     if (text.trim() !== '') return openSheet(text);
     await dialogs.showAlert({
@@ -73,5 +70,14 @@ export function useScanHandlers(buttonId: string | undefined): ScanHandlers {
     });
   });
 
-  return { handleCameraCode, choosePhoto, pasteCode };
+  const isImporting = isReadingPhoto || isPasting;
+
+  function handleCameraCode(text: string): void {
+    // Opening the sheet would dismiss the photo picker, and `scanPhoto` would then never settle.
+    if (isImporting) return;
+    const { lastText, focusedAt } = scanner.current;
+    if (text !== lastText || Date.now() - focusedAt >= rescanDelayMs) openSheet(text);
+  }
+
+  return { handleCameraCode, choosePhoto, pasteCode, isImporting };
 }
