@@ -66,6 +66,21 @@ describe.each([
   });
 });
 
+test.each([
+  ['Test fire', 'chooseOption', () => app.openApp('/buttons/van')],
+  ['Unpair', 'confirmAction', () => app.openApp('/buttons/van')],
+  ['Resend all failed', 'confirmAction', () => app.openApp('/events')],
+  ['Button, All buttons', 'chooseOption', () => app.openApp('/events')],
+  ['Button, Van', 'chooseOption', () => app.openScannedCode(createSetupCodeText({ ver: 2 }))],
+])('a double tap on "%s" opens one dialog', async (controlName, methodName, openScreen) => {
+  const showDialog = app.phone.dialogs[methodName].mockReturnValue(new Promise(() => {}));
+  await openScreen();
+
+  await app.doubleTapControl(controlName);
+
+  expect(showDialog).toHaveBeenCalledTimes(1);
+});
+
 test('the name form scrolls clear of the keyboard', async () => {
   await openNameForm();
 

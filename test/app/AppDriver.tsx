@@ -37,6 +37,15 @@ export class AppDriver {
     await fireEvent.press(await screen.findByRole('button', { name }));
   }
 
+  /** Both taps arrive before the screen renders again. */
+  async doubleTapControl(name: string | RegExp) {
+    const control = await screen.findByRole('button', { name });
+    await act(async () => {
+      await fireEvent.press(control);
+      await fireEvent.press(control);
+    });
+  }
+
   async setSwitch(name: string, value: boolean) {
     await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
   }

@@ -9,26 +9,25 @@ import { useAction } from '../../ui/useAction';
 import { getEventMessage } from '../events/deliveryMessages';
 import { eventTypeLabels, formatResponse } from '../events/eventLabels';
 
+const failureTitle = "Couldn't send the test";
+
 export function TestFire({ buttonId }: { buttonId: string }): ReactNode {
   const { relay, dialogs, system } = useServices();
   const [result, setResult] = useState<TestResult | null>(null);
 
-  const [sendTestEvent, isSending] = useAction(
-    "Couldn't send the test",
-    async (type: PressType) => {
-      setResult(null);
-      const testResult = await relay.sendTestEvent(buttonId, type);
-      setResult(testResult);
-      system.playHaptic(testResult.event.status === 'delivered' ? 'success' : 'error');
-    },
-  );
+  const [sendTestEvent, isSending] = useAction(failureTitle, async (type: PressType) => {
+    setResult(null);
+    const testResult = await relay.sendTestEvent(buttonId, type);
+    setResult(testResult);
+    system.playHaptic(testResult.event.status === 'delivered' ? 'success' : 'error');
+  });
 
-  async function chooseType(): Promise<void> {
+  const [chooseType] = useAction(failureTitle, async () => {
     const labels = pressTypes.map((type) => eventTypeLabels[type]);
     const index = await dialogs.chooseOption({ title: 'Send a test of', labels });
     const type = index === null ? undefined : pressTypes[index];
     if (type) sendTestEvent(type);
-  }
+  });
 
   return (
     <>
@@ -37,7 +36,7 @@ export function TestFire({ buttonId }: { buttonId: string }): ReactNode {
         symbol="paperplane.fill"
         isPrimary
         isBusy={isSending}
-        onPress={() => void chooseType()}
+        onPress={chooseType}
       />
       {result && <TestResultNotice {...result} />}
     </>

@@ -4,6 +4,7 @@ import type { EventFilter } from '../../store/EventCache';
 import { useButton, useButtons } from '../../store/selectors';
 import { Group } from '../../ui/Group';
 import { PickerRow, SwitchRow } from '../../ui/rows';
+import { useAction } from '../../ui/useAction';
 
 interface LogFiltersProps {
   filter: EventFilter;
@@ -17,19 +18,19 @@ export function LogFilters({ filter, onChange }: LogFiltersProps): ReactNode {
   const buttons = useButtons();
   const selectedButton = useButton(filter.buttonId);
 
-  async function chooseButton(): Promise<void> {
+  const [chooseButton] = useAction("Couldn't list the buttons", async () => {
     const options = [{ id: undefined, name: allButtonsLabel }, ...buttons];
     const labels = options.map(({ name }) => name);
     const index = await dialogs.chooseOption({ title: 'Show events from', labels });
     if (index !== null) onChange({ ...filter, buttonId: options[index]?.id });
-  }
+  });
 
   return (
     <Group>
       <PickerRow
         label="Button"
         value={selectedButton?.name ?? allButtonsLabel}
-        onPress={() => void chooseButton()}
+        onPress={chooseButton}
       />
       <SwitchRow
         label="Failures only"

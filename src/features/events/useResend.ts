@@ -2,12 +2,14 @@ import type { ResendSelection } from '../../../modules/relay';
 import { useServices } from '../../services/ServicesContext';
 import { useAction } from '../../ui/useAction';
 
+export const resendFailureTitle = "Couldn't resend";
+
 export function useResend(): [
   resendEvents: (selection: ResendSelection) => void,
   isResending: boolean,
 ] {
   const { relay, dialogs } = useServices();
-  return useAction("Couldn't resend", async (selection: ResendSelection) => {
+  return useAction(resendFailureTitle, async (selection: ResendSelection) => {
     const resentCount = await relay.resendEvents(selection);
     if (resentCount > 0) return;
     await dialogs.showAlert({

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { saveFailureAlert, ScreenFixture } from '../../../test/app/ScreenFixture';
 import {
   createSetupCodeText,
@@ -126,12 +126,7 @@ describe('with a valid code', () => {
   });
 
   test('a double tap on Confirm saves once, with no error', async () => {
-    const confirmButton = screen.getByRole('button', { name: 'Confirm' });
-
-    await act(async () => {
-      await fireEvent.press(confirmButton);
-      await fireEvent.press(confirmButton);
-    });
+    await app.doubleTapControl('Confirm');
 
     expect(app.phone.keychain.setSecret).toHaveBeenCalledTimes(3);
     expect(app.phone.dialogs.showAlert).not.toHaveBeenCalled();

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useSetAtom } from 'jotai';
 import { useServices } from '../../services/ServicesContext';
 import { useButtons } from '../../store/selectors';
+import { useAction } from '../../ui/useAction';
 import { chooseButtonAtom } from './scanState';
 
 export function openPairSheet(): void {
@@ -14,14 +15,13 @@ export function useChooseButton(): () => void {
   const buttons = useButtons();
   const setChosenButton = useSetAtom(chooseButtonAtom);
 
-  async function chooseButton(): Promise<void> {
+  const [chooseButton] = useAction("Couldn't list the buttons", async () => {
     const labels = [...buttons.map(({ name }) => name), 'Pair a new button'];
     const index = await dialogs.chooseOption({ title: 'Use this setup code for', labels });
     if (index === null) return;
     const button = buttons[index];
     if (button) setChosenButton(button.id);
     else openPairSheet();
-  }
-
-  return () => void chooseButton();
+  });
+  return chooseButton;
 }
