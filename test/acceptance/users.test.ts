@@ -23,6 +23,8 @@ describe('someone who was handed a button and a card', () => {
     await app.tapControl('Confirm');
     await screen.findByText('Ready for a press');
 
+    // The manual clock stopped at launch, which is before the time that Confirm recorded.
+    await app.relay.advanceClock(60);
     await app.pressButton();
 
     expect(await screen.findByText('Presses are getting through')).toBeVisible();

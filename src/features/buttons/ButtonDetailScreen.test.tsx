@@ -135,6 +135,15 @@ describe('Test fire', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/Test failed.*no internet connection/);
   });
 
+  test('does not call the phone offline once the network has returned', async () => {
+    await app.setNetworkAvailable(false);
+    await app.tapControl('Test fire');
+
+    await app.setNetworkAvailable(true);
+
+    expect(screen.queryAllByText(/has no internet connection/)).toEqual([]);
+  });
+
   test('is disabled until the result arrives', async () => {
     app.postRequest.mockReturnValue(new Promise(() => {}));
 

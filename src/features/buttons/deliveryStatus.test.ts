@@ -9,7 +9,7 @@ const healthyButton = {
   areSecretsMissing: false,
   pendingCount: 0,
   waitReason: null,
-  lastEvent: { status: 'delivered' },
+  lastEvent: { status: 'delivered', deliveredAt: '2027-01-03T00:00:00.000Z' },
 };
 const failure = {
   type: 'single',
@@ -55,6 +55,12 @@ test('a button that has never been pressed is ready, not getting through', () =>
   expect(getStatus({ lastEvent: undefined }).title).toBe('Ready for a press');
 });
 
+test('a delivery under the previous setup code does not count for the current one', () => {
+  const lastEvent = { status: 'delivered', deliveredAt: '2027-01-01T00:00:00.000Z' };
+
+  expect(getStatus({ lastEvent }).title).toBe('Ready for a press');
+});
+
 test('a press from before the first setup code does not count as a failure', () => {
   expect(getStatus({ lastEvent: { ...earlierFailure, errorCode: 'noEndpoint' } }).title).toBe(
     'Ready for a press',
@@ -63,6 +69,12 @@ test('a press from before the first setup code does not count as a failure', () 
 
 test('a failure under the previous setup code is not attributed to the current one', () => {
   expect(getStatus({ lastEvent: earlierFailure }).message).toMatch(/before this setup code/);
+});
+
+test('an older press that is resent and refused shows the cause', () => {
+  const lastEvent = { ...earlierFailure, errorCode: 'httpError', httpStatus: 401 };
+
+  expect(getStatus({ lastEvent }).message).toMatch(/^The server refused the token/);
 });
 
 test("an unbound button does not hide another button's waiting presses", () => {

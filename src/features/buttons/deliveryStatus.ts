@@ -2,7 +2,7 @@ import type { ButtonConfiguration, ButtonState, RelayEvent } from '../../../modu
 import type { PhoneState } from '../../store/AppStore';
 import { statusIcons, type IconStyle } from '../../ui/Icon';
 import { formatCount } from '../../ui/format';
-import { getEventMessage, getWaitMessage } from '../events/deliveryMessages';
+import { explainError, getEventMessage, getWaitMessage } from '../events/deliveryMessages';
 
 /** Everything that decides whether a button's presses are getting through. */
 export interface ButtonSummary extends ButtonConfiguration, ButtonState {
@@ -104,9 +104,17 @@ function getLastFailureStatus({ binding, lastEvent }: ButtonSummary): DeliverySt
     const message = getEventMessage(lastEvent);
     return { icon: statusIcons.failure, title, message, brokenLink: 'internet', repair };
   }
-  if (lastEvent.errorCode === 'noEndpoint') return false;
-  const message = 'That was before this setup code was scanned. Resend it, or press again.';
+  const { errorCode } = lastEvent;
+  if (errorCode === null || errorCode === 'noEndpoint') return false;
+  // `errorCode` is from the previous setup code, or from a resend under the current one.
+  const { cause } = explainError({ ...lastEvent, errorCode });
+  const message = `${cause} The press is from before this setup code was scanned. Resend it, or press again.`;
   return { icon: statusIcons.warning, title, message, repair };
+}
+
+function hasDeliveredWithCurrentCode({ binding, lastEvent }: ButtonSummary): boolean {
+  if (!binding || !lastEvent?.deliveredAt) return false;
+  return Date.parse(lastEvent.deliveredAt) >= Date.parse(binding.updatedAt);
 }
 
 const deliveringStatus: DeliveryStatus = {
@@ -135,6 +143,6 @@ export function getDeliveryStatus(
     if (status)
       return { ...status, affectedButtons: status.repair ? [firstButton] : affectedButtons };
   }
-  const hasDelivered = buttons.some(({ lastEvent }) => lastEvent?.status === 'delivered');
+  const hasDelivered = buttons.some(hasDeliveredWithCurrentCode);
   return { ...(hasDelivered ? deliveringStatus : readyStatus), affectedButtons: [] };
 }

@@ -2,6 +2,7 @@ import type { DeliveryErrorCode, RelayEvent } from '../../../modules/relay';
 
 interface DeliveryError {
   errorCode: DeliveryErrorCode;
+  status?: RelayEvent['status'];
   httpStatus?: number | null;
   redirectHost?: string | null;
 }
@@ -81,7 +82,12 @@ function explainHttpStatus(httpStatus: number): Explanation {
   }
 }
 
-export function explainError({ errorCode, httpStatus, redirectHost }: DeliveryError): Explanation {
+export function explainError(error: DeliveryError): Explanation {
+  const { errorCode, status, httpStatus, redirectHost } = error;
+  // A failed event stays on the screen after the network has returned.
+  if (errorCode === 'offline' && status === 'failed') {
+    return { ...explanations.offline, cause: 'This iPhone had no internet connection.' };
+  }
   if (errorCode === 'httpError' && httpStatus) return explainHttpStatus(httpStatus);
   if (errorCode === 'redirected' && redirectHost) {
     return {
