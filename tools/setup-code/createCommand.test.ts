@@ -112,3 +112,15 @@ test.each([
   expect(result).toMatchObject({ status: 1, stderr: expect.stringContaining(expectedMessage) });
   expect(fixture.listFiles()).toEqual([]);
 });
+
+test.each([
+  ['--json', '--accept-redirect'],
+  ['--token', '--ttl-seconds=30'],
+])('%s does not take the option %s as its value', (flag, nextFlag) => {
+  const result = fixture.runCommand(['create', '--url', url, flag, nextFlag]);
+
+  expect(result).toMatchObject({
+    status: 1,
+    stderr: expect.stringMatching(`^error: option '${flag} <\\w+>' argument missing`),
+  });
+});

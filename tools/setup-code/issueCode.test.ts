@@ -47,6 +47,7 @@ describe('a new code', () => {
     [{ url: 'a.example/hook' }, /^url is not an absolute URL$/],
     [{ url: 'https://a.example/hook (old)' }, 'url holds whitespace'],
     [{ token: 'Bearer abc' }, 'the token starts with "Bearer "'],
+    [{ token: 'Authorization: Bearer abc' }, 'the token starts with the header name'],
     [{ events: ['triple'] }, 'ev must list one or more of'],
   ])('is refused with %j', (options, expectedMessage) => {
     expect(() => issueFields({ url, ...options })).toThrow(expectedMessage);

@@ -63,6 +63,9 @@ function checkCommonMistakes(
   if (/\S\s+\S/.test(options.url ?? '')) {
     throw new Error('url holds whitespace; write a space as %20');
   }
+  if (/^authorization: /i.test(secrets.token ?? '')) {
+    throw new Error('the token starts with the header name "Authorization:"; pass only the token');
+  }
   if (tokenHeaderName === undefined && /^bearer /i.test(secrets.token ?? '')) {
     throw new Error('the token starts with "Bearer ", which the app adds; remove that prefix');
   }

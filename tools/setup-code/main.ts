@@ -13,12 +13,24 @@ Examples:
   npm run setup-code -- verify van-2.json --previous van.json
   npm run setup-code -- batch vans.csv --provider-id example.com --output-directory cards`;
 
+/** commander reads `--json --accept-redirect` as one option whose value is "--accept-redirect". */
+function checkOptionValues(command: Command): void {
+  const longFlags = command.options.map(({ long }) => long);
+  for (const option of command.options) {
+    const value: unknown = command.getOptionValue(option.attributeName());
+    if (typeof value === 'string' && longFlags.includes(value.split('=')[0])) {
+      throw new Error(`option '${option.flags}' argument missing`);
+    }
+  }
+}
+
 new Command('npm run setup-code --')
   .description('Create and verify the signed QR codes that set up Button Relay. Works offline.')
   .addCommand(createCommand)
   .addCommand(verifyCommand)
   .addCommand(batchCommand)
   .addHelpText('afterAll', examples)
+  .hook('preAction', (_program, command) => checkOptionValues(command))
   .parseAsync()
   .catch((error: Error) => {
     console.error(`error: ${error.message}`);

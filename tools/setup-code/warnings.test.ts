@@ -4,6 +4,8 @@ test.each([
   [{ serial: 'BG12 A34567' }, 'the serial does not have the form'],
   [{ token: '1.23457E+17' }, 'the token looks like a rounded number'],
   [{ token: '1,23457E+17' }, 'the token looks like a rounded number'],
+  [{ token: '#N/A' }, 'the token looks like a formula error'],
+  [{ token: '#REF!' }, 'the token looks like a formula error'],
   [{ label: 'משאית צפון' }, 'right-to-left label'],
 ])('%j gets a warning', (cells, expectedMessage) => {
   expect(findWarnings(cells)).toEqual([expect.stringContaining(expectedMessage)]);

@@ -3,6 +3,7 @@ import type { SpreadsheetRow } from './spreadsheet';
 const serialPattern = /^([a-z]{2}\d{2}-[a-z]\d{5}|any)$/i;
 // How a spreadsheet program saves a number of 12 or more digits.
 const roundedNumberPattern = /^\d([.,]\d+)?E\+\d+$/;
+const formulaErrorPattern = /^#(N\/A|[A-Z\d/]+[!?])$/;
 const rightToLeftPattern = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 const maxListedLineCount = 5;
 
@@ -18,6 +19,9 @@ export function findWarnings({
   }
   if (roundedNumberPattern.test(token)) {
     warnings.push('the token looks like a rounded number; format its column as text');
+  }
+  if (formulaErrorPattern.test(token)) {
+    warnings.push('the token looks like a formula error, such as #N/A');
   }
   if (rightToLeftPattern.test(label)) {
     warnings.push('the words of a right-to-left label are printed from left to right');
