@@ -1,7 +1,6 @@
 import { router, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActionButton, ActionStack } from '../../ui/ActionButton';
-import { MissingItemScreen } from '../../ui/MissingItemScreen';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { formatTime } from '../../ui/format';
@@ -9,6 +8,7 @@ import { ActionRow, ValueRow } from '../../ui/rows';
 import { RecentEvents } from '../events/RecentEvents';
 import { EndpointSection } from './EndpointSection';
 import { FirstSetupNotice } from './FirstSetupNotice';
+import { MissingButtonScreen } from './MissingButtonScreen';
 import { PressesSection } from './PressesSection';
 import { RemovalSection } from './RemovalSection';
 import { StatusCard } from './StatusCard';
@@ -53,15 +53,6 @@ export function ButtonDetailScreen({ buttonId }: { buttonId: string }): ReactNod
       <RecentEvents buttonId={buttonId} />
       <RemovalSection button={button} />
     </Screen>
-  );
-}
-
-export function MissingButtonScreen(): ReactNode {
-  return (
-    <MissingItemScreen
-      title="This button was removed"
-      message="To use it again, pair it from the first screen."
-    />
   );
 }
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useButton } from '../../store/selectors';
 import { Screen } from '../../ui/Screen';
 import { SurfaceContext } from '../../ui/theme';
-import { MissingButtonScreen } from './ButtonDetailScreen';
+import { MissingButtonScreen } from './MissingButtonScreen';
 import { NameForm } from './NameForm';
 
 export function RenameSheet({ buttonId }: { buttonId: string }): ReactNode {
