@@ -24,7 +24,7 @@ export class InterceptingChannel implements RelayChannel {
     this.requests.push(request);
     const storageError = this.storageErrors.get(request.method);
     if (!storageError) return this.channel.sendMessage(text);
-    const error = { code: -32000, message: storageError, data: { storageError } };
+    const error = { code: -32001, message: storageError, data: { storageError } };
     this.emitMessage({ id: request.id, error });
   }
 

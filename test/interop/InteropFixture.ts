@@ -30,14 +30,7 @@ export class InteropFixture extends EngineFixture {
 
   /** Returns the text of the code that `setup-code create` makes. */
   createCode(url: string, extraArguments: string[] = []): string {
-    this.command.runCommandOrThrow([
-      'create',
-      '--url',
-      url,
-      '--json',
-      'code.json',
-      ...extraArguments,
-    ]);
+    this.command.createCode(url, extraArguments);
     return this.command.readFile('code.json');
   }
 

@@ -35,28 +35,17 @@ function readCardText() {
 }
 
 describe('create', () => {
-  function runCreate(extraArguments = []) {
-    return fixture.runCommandOrThrow([
-      'create',
-      '--url',
-      url,
-      '--json',
-      'code.json',
-      ...extraArguments,
-    ]);
-  }
-
   test.each([
     ['a non-ASCII provider id', ['--provider-id', 'Müller 倉庫']],
     ['a token that needs the largest symbol', ['--token', createToken(2650)]],
   ])('writes a PNG that decodes to a code with %s', (_, extraArguments) => {
-    runCreate(['--png', 'code.png', ...extraArguments]);
+    fixture.createCode(url, ['--png', 'code.png', ...extraArguments]);
 
     expect(scanImages('code.png')).toBe(fixture.readFile('code.json'));
   });
 
   test('prints a QR code that decodes to the code', () => {
-    fixture.writeFile('terminal.pgm', encodePgm(drawTerminalOutput(runCreate())));
+    fixture.writeFile('terminal.pgm', encodePgm(drawTerminalOutput(fixture.createCode(url))));
 
     expect(scanImages('terminal.pgm')).toBe(fixture.readFile('code.json'));
   });

@@ -38,6 +38,12 @@ export class CommandFixture {
     return stdout;
   }
 
+  /** Runs `create` with `code.json` as the JSON file, and returns the standard output. */
+  createCode(url: string, extraArguments: string[] = []): string {
+    const options = ['--url', url, '--json', 'code.json'];
+    return this.runCommandOrThrow(['create', ...options, ...extraArguments]);
+  }
+
   /** Runs `batch` on `csv`, with `cards` as the output directory. */
   runBatch(csv: string, extraArguments: string[] = []): SpawnSyncReturns<string> {
     this.writeFile('rows.csv', csv);
