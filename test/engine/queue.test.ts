@@ -57,3 +57,23 @@ test('a relaunch on the system clock does not move the expiry', async () => {
 
   expect(await waitForReceivedIds(1)).toEqual(eventIds);
 });
+
+describe('after a rebind to another host', () => {
+  async function getHostAfterRebind(eventId: string) {
+    const binding = { bindingVersion: 2, host: 'new.example' };
+    await engine.relay.setConfiguration(engine.createConfiguration(binding));
+    return (await engine.relay.getEvent(eventId))?.request.host;
+  }
+
+  test('a queued event shows the new host', async () => {
+    const event = await engine.createQueuedEvent();
+
+    expect(await getHostAfterRebind(event.id)).toBe('new.example');
+  });
+
+  test('a delivered event shows no host', async () => {
+    const event = await engine.createFinishedEvent();
+
+    expect(await getHostAfterRebind(event.id)).toBeNull();
+  });
+});

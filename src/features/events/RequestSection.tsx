@@ -4,10 +4,14 @@ import { Section } from '../../ui/Section';
 import { TextRow } from '../../ui/rows';
 
 export function RequestSection({ host, headers, body }: EventDetail['request']): ReactNode {
-  const requestLine = host === null ? 'POST (no endpoint)' : `POST https://${host}/…`;
+  const requestLine = host === null ? 'POST' : `POST https://${host}/…`;
   const headerLines = Object.entries(headers).map(([name, value]) => `${name}: ${value}`);
+  const footer =
+    host === null
+      ? 'This is the standard request. The event had no setup code, or its code has since been replaced or removed.'
+      : 'The token and the path are never written to the log.';
   return (
-    <Section title="Request" footer="The token and the path are never written to the log.">
+    <Section title="Request" footer={footer}>
       <TextRow text={[requestLine, ...headerLines.sort()].join('\n')} isCode />
       <TextRow text={JSON.stringify(JSON.parse(body), null, 2)} isCode />
     </Section>
