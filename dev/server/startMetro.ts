@@ -1,7 +1,6 @@
 import { fork } from 'node:child_process';
-import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import path from 'node:path';
+import { findFreePort } from '../../test/support/findFreePort';
 import { waitUntil } from '../../test/support/waitUntil';
 
 const startTimeoutMs = 120_000;
@@ -14,14 +13,6 @@ const expoEnvironment = {
   EXPO_NO_TYPESCRIPT_SETUP: '1',
   BROWSER: 'none',
 };
-
-async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
-}
 
 /** Requests the bundle that `page` loads, so that the first visit does not wait for Metro. */
 async function buildBundle(page: Response): Promise<void> {

@@ -1,8 +1,9 @@
 import { spawnSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import * as fc from 'fast-check';
+import { readCodeBlocks } from '../docs/markdown';
 import { harnessPath } from '../support/harness';
 
 let dataDirectory: string;
@@ -31,9 +32,9 @@ beforeEach(() => {
 afterEach(() => rmSync(dataDirectory, { recursive: true }));
 
 test('the messages in docs/development.md record a press', () => {
-  const page = readFileSync(path.join(__dirname, '../../docs/development.md'), 'utf8');
+  const [messages] = readCodeBlocks('development.md', 'json');
 
-  const responses = runHarness(page.match(/^\{"jsonrpc".*$/gm)!);
+  const responses = runHarness(messages.trimEnd().split('\n'));
 
   expect(responses.at(-1).result.events).toMatchObject([{ type: 'single', status: 'queued' }]);
 });

@@ -1,6 +1,7 @@
 import { readCodeBlocks } from '../docs/markdown';
+import { findFreePort } from '../support/findFreePort';
 import { InteropFixture } from './InteropFixture';
-import { findFreePort, startServer } from './programs';
+import { startServer } from './programs';
 
 const accessToken = 'tk_example0123456789example01234';
 // ntfy requires a bcrypt hash for each user. No test uses the password.

@@ -1,6 +1,6 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { connect, createServer, type AddressInfo } from 'node:net';
+import { connect } from 'node:net';
 import { waitUntil } from '../support/waitUntil';
 
 /** Returns the standard output of `program`, and throws if its exit status is not 0. */
@@ -10,14 +10,6 @@ export function runProgram(program: string, programArguments: string[], director
     encoding: 'utf8',
     stdio: 'pipe',
   });
-}
-
-export async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
 }
 
 export interface ServerProcess {

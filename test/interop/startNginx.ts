@@ -1,6 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { findFreePort, startServer, type ServerProcess } from './programs';
+import { findFreePort } from '../support/findFreePort';
+import { startServer, type ServerProcess } from './programs';
 
 interface NginxOptions {
   /** Holds the certificates, and receives `access.log`. */

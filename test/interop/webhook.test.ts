@@ -1,6 +1,7 @@
 import { serial } from '../contract/RelayFixture';
+import { findFreePort } from '../support/findFreePort';
 import { InteropFixture } from './InteropFixture';
-import { findFreePort, startServer } from './programs';
+import { startServer } from './programs';
 
 const token = 'a+b/c=="0012"';
 const bodyFieldNames = [

@@ -1,11 +1,5 @@
 import { readFileSync, statSync } from 'node:fs';
-import path from 'node:path';
-import {
-  commandTimeoutMs,
-  createTemporaryDirectory,
-  repositoryRoot,
-  runExpoCommand,
-} from './expoProject';
+import { commandTimeoutMs, createTemporaryDirectory, exportBytecode } from './expoProject';
 
 const maxBytecodeByteCount = 4_000_000;
 const outputDirectory = createTemporaryDirectory();
@@ -15,13 +9,7 @@ let bytecodePath: string;
 let sourcePaths: string[];
 
 beforeAll(async () => {
-  await runExpoCommand(
-    'expo',
-    ['export', '--platform', 'ios', '--source-maps', '--output-dir', outputDirectory],
-    repositoryRoot,
-  );
-  const metadata = JSON.parse(readFileSync(path.join(outputDirectory, 'metadata.json'), 'utf8'));
-  bytecodePath = path.join(outputDirectory, metadata.fileMetadata.ios.bundle);
+  bytecodePath = await exportBytecode(outputDirectory);
   sourcePaths = JSON.parse(readFileSync(`${bytecodePath}.map`, 'utf8')).sources;
 }, commandTimeoutMs);
 

@@ -47,6 +47,20 @@ export async function runExpoCommand(executable: string, args: string[], cwd: st
   return stdout;
 }
 
+/**
+ * Exports the iOS bundle, and resolves to the path of its bytecode. As in a Release build, the
+ * source map takes the debug information out of the bytecode.
+ */
+export async function exportBytecode(outputDirectory: string) {
+  await runExpoCommand(
+    'expo',
+    ['export', '--platform', 'ios', '--source-maps', '--output-dir', outputDirectory],
+    repositoryRoot,
+  );
+  const metadata = JSON.parse(readFileSync(path.join(outputDirectory, 'metadata.json'), 'utf8'));
+  return path.join(outputDirectory, metadata.fileMetadata.ios.bundle);
+}
+
 export function readSource(relativePath: string) {
   return readFileSync(path.join(repositoryRoot, relativePath), 'utf8');
 }

@@ -5,7 +5,7 @@ import { createInterface } from 'node:readline';
 import type { RelayChannel } from '../../modules/relay';
 
 const repositoryRoot = path.resolve(__dirname, '../..');
-const buildDirectory = path.join(repositoryRoot, '.build');
+export const buildDirectory = path.join(repositoryRoot, '.build');
 export const harnessPath = path.join(buildDirectory, 'release/relay-harness');
 
 /** Builds `relay-harness` in release mode, and throws a one-line error if that is impossible. */
