@@ -1,9 +1,9 @@
 import { version } from '../../package.json';
-import type { System } from '../../src/services/Services';
+import type { SystemServices } from '../../src/services/Services';
 import type { PreviewClient } from '../PreviewClient';
 import { dialogs } from './dialogs';
 
-export function createSystem(client: PreviewClient): System {
+export function createSystem(client: PreviewClient): SystemServices {
   return {
     appVersion: version,
     createUuid: () => crypto.randomUUID(),
@@ -28,7 +28,7 @@ export function createSystem(client: PreviewClient): System {
     subscribeToNetwork: (listener) =>
       client.subscribeToState(({ controls }) => listener(controls.isNetworkOn)),
     // On a phone, a permission changes during a visit to the Settings app.
-    subscribeToAppActivity: (listener) =>
+    subscribeToAppState: (listener) =>
       client.subscribeToPreview('permissionsChanged', () => {
         listener('background');
         listener('active');

@@ -60,11 +60,11 @@ export interface Dialogs {
 }
 
 /** The app is `inactive` under a system prompt (Face ID included) and in the app switcher. */
-export type AppActivity = 'active' | 'inactive' | 'background';
+export type AppState = 'active' | 'inactive' | 'background';
 
 type AuthenticationResult = 'authenticated' | 'rejected' | 'noPasscode';
 
-export interface System {
+export interface SystemServices {
   appVersion: string;
   createUuid: () => string;
   /** Face ID, Touch ID or the passcode. */
@@ -79,7 +79,7 @@ export interface System {
   /** Reports the current state, then each change. */
   subscribeToNetwork: (listener: (isOnline: boolean) => void) => Unsubscribe;
   /** Reports changes only. */
-  subscribeToAppActivity: (listener: (activity: AppActivity) => void) => Unsubscribe;
+  subscribeToAppState: (listener: (appState: AppState) => void) => Unsubscribe;
 }
 
 export interface SymbolImageProps {
@@ -95,7 +95,7 @@ export interface Services {
   camera: Camera;
   notifications: Notifications;
   dialogs: Dialogs;
-  system: System;
+  system: SystemServices;
   /** Draws an SF Symbol. */
   SymbolImage: ComponentType<SymbolImageProps>;
 }

@@ -1,5 +1,5 @@
 import { useEffect, useReducer, useState } from 'react';
-import { useAppActivity } from './useAppActivity';
+import { useAppState } from './useAppState';
 
 type AsyncState<Value> =
   { status: 'loading' | 'failed'; value?: undefined } | { status: 'loaded'; value: Value };
@@ -28,8 +28,8 @@ export function useAsyncValue<Value>(loadValue: () => Promise<Value>): AsyncValu
     };
   }, [loadValue, reloadCount]);
 
-  useAppActivity((activity) => {
-    if (activity === 'active') reloadValue();
+  useAppState((appState) => {
+    if (appState === 'active') reloadValue();
   });
 
   return { ...(result?.source === loadValue ? result.state : { status: 'loading' }), reloadValue };

@@ -44,4 +44,4 @@ export interface Rejection {
   detail: string;
 }
 
-export type Verdict = { isAccepted: true; setupCode: SetupCode } | Rejection;
+export type VerificationResult = { isAccepted: true; setupCode: SetupCode } | Rejection;

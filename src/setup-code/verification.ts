@@ -2,7 +2,7 @@ import { SetupCodeError } from './SetupCodeError';
 import { normalizeEndpointUrl } from './endpointUrl';
 import { parsePayload, type Payload } from './payload';
 import { computeSignature } from './signature';
-import type { CurrentBinding, SetupCode, Verdict } from './types';
+import type { CurrentBinding, SetupCode, VerificationResult } from './types';
 
 const maxClockSkewSeconds = 300;
 
@@ -10,7 +10,7 @@ const maxClockSkewSeconds = 300;
  * Runs the checks that need no target button. It does not check the signature, so save a code
  * only after `verifySetupCode` has accepted it.
  */
-export function parseSetupCode(text: string, now: Date): Verdict {
+export function parseSetupCode(text: string, now: Date): VerificationResult {
   return getVerdict(() => createSetupCode(parsePayload(text).payload, now));
 }
 
@@ -19,7 +19,7 @@ export function verifySetupCode(
   text: string,
   now: Date,
   currentBinding: CurrentBinding | null,
-): Verdict {
+): VerificationResult {
   return getVerdict(() => {
     const { payload, canonicalJson } = parsePayload(text);
     const setupCode = createSetupCode(payload, now);
@@ -42,7 +42,7 @@ export function matchesSerial({ targetSerial }: SetupCode, serial: string): bool
   return targetSerial === null || targetSerial === serial.toUpperCase();
 }
 
-function getVerdict(runChecks: () => SetupCode): Verdict {
+function getVerdict(runChecks: () => SetupCode): VerificationResult {
   try {
     return { isAccepted: true, setupCode: runChecks() };
   } catch (error) {

@@ -8,7 +8,7 @@ import {
   type StorageErrorCode,
   type Unsubscribe,
 } from '../../modules/relay';
-import type { System } from '../services/Services';
+import type { SystemServices } from '../services/Services';
 import { EventCache } from './EventCache';
 import { SerialQueue } from './SerialQueue';
 import { replaceTable } from './replaceTable';
@@ -45,13 +45,13 @@ export class AppStore {
   }
 
   /** Loads the store, and keeps it current until the returned function is called. */
-  startSync(system: System): Unsubscribe {
+  startSync(system: SystemServices): Unsubscribe {
     const subscriptions = [
       this.relay.subscribeToDeviceState((state) => this.writeDeviceState(state)),
       this.relay.subscribeToEvents((changes) => this.applyEventChanges(changes)),
       system.subscribeToNetwork((isOnline) => this.store.setValue('isOnline', isOnline)),
-      system.subscribeToAppActivity((activity) => {
-        if (activity === 'active') void this.loadFromEngine();
+      system.subscribeToAppState((appState) => {
+        if (appState === 'active') void this.loadFromEngine();
       }),
     ];
     void this.loadFromEngine();

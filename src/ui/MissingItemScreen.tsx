@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActionButton } from './ActionButton';
 import { Screen } from './Screen';
-import { Statement } from './Statement';
+import { StatusHeader } from './StatusHeader';
 
 /** Replaces a screen whose button, event or scanned code no longer exists. */
 export function MissingItemScreen({
@@ -14,7 +14,7 @@ export function MissingItemScreen({
 }): ReactNode {
   return (
     <Screen>
-      <Statement
+      <StatusHeader
         icon={{ symbol: 'questionmark.circle.fill', color: 'secondaryText' }}
         title={title}
         message={message}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
-import { Group } from './Group';
+import { ListGroup } from './ListGroup';
 import { metrics } from './theme';
 
 interface SectionProps {
@@ -23,7 +23,7 @@ export function Section({ title, footer, children }: SectionProps): ReactNode {
           {title}
         </AppText>
       )}
-      <Group>{children}</Group>
+      <ListGroup>{children}</ListGroup>
       {footer !== undefined && (
         <AppText variant="footnote" color="secondaryText" style={styles.caption}>
           {footer}

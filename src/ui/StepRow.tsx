@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
-import { Cell } from './Cell';
+import { ListRow } from './ListRow';
 
 /** One row of a numbered list. */
 export function StepRow({ number, text }: { number: number; text: string }): ReactNode {
   return (
-    <Cell accessibilityLabel={`Step ${number}, ${text}`}>
+    <ListRow accessibilityLabel={`Step ${number}, ${text}`}>
       <View style={styles.step}>
         <AppText variant="headline" color="accent" style={styles.number}>
           {number}
         </AppText>
         <AppText>{text}</AppText>
       </View>
-    </Cell>
+    </ListRow>
   );
 }
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { Cell } from './Cell';
 import { statusIcons } from './Icon';
 import { IconLabel } from './IconLabel';
+import { ListRow } from './ListRow';
 import { Section } from './Section';
 import { metrics, textStyles, useColors } from './theme';
 import { useAnnouncement } from './useAnnouncement';
@@ -37,9 +37,9 @@ export function TextField({ label, error, ...inputProps }: TextFieldProps): Reac
 function FieldError({ error }: { error: string }): ReactNode {
   useAnnouncement(error);
   return (
-    <Cell>
+    <ListRow>
       <IconLabel {...statusIcons.failure} label={error} />
-    </Cell>
+    </ListRow>
   );
 }
 

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { Switch, View } from 'react-native';
 import { AppText } from './AppText';
-import { Cell, DisclosureIndicator, type CellProps } from './Cell';
 import { Icon } from './Icon';
-import { Line } from './Line';
+import { ListRow, DisclosureIndicator, type ListRowProps } from './ListRow';
+import { WrappingRow } from './WrappingRow';
 import { useColors } from './theme';
 
-interface ValueRowProps extends Pick<CellProps, 'accessibilityHint' | 'accessory' | 'onPress'> {
+interface ValueRowProps extends Pick<ListRowProps, 'accessibilityHint' | 'accessory' | 'onPress'> {
   label: string;
   value: string;
   isCode?: boolean;
@@ -14,14 +14,14 @@ interface ValueRowProps extends Pick<CellProps, 'accessibilityHint' | 'accessory
 
 export function ValueRow({ label, value, isCode, ...cellProps }: ValueRowProps): ReactNode {
   return (
-    <Cell accessibilityLabel={`${label}, ${value}`} {...cellProps}>
-      <Line>
+    <ListRow accessibilityLabel={`${label}, ${value}`} {...cellProps}>
+      <WrappingRow>
         <AppText>{label}</AppText>
         <AppText variant={isCode ? 'code' : 'body'} color="secondaryText">
           {value}
         </AppText>
-      </Line>
-    </Cell>
+      </WrappingRow>
+    </ListRow>
   );
 }
 
@@ -42,9 +42,9 @@ interface PressableRowProps {
 
 export function LinkRow({ label, onPress }: PressableRowProps): ReactNode {
   return (
-    <Cell accessory={<DisclosureIndicator />} onPress={onPress}>
+    <ListRow accessory={<DisclosureIndicator />} onPress={onPress}>
       <AppText>{label}</AppText>
-    </Cell>
+    </ListRow>
   );
 }
 
@@ -54,19 +54,19 @@ export function ActionRow({
   onPress,
 }: PressableRowProps & { isDestructive?: boolean }): ReactNode {
   return (
-    <Cell onPress={onPress}>
+    <ListRow onPress={onPress}>
       <AppText color={isDestructive ? 'failed' : 'accent'}>{label}</AppText>
-    </Cell>
+    </ListRow>
   );
 }
 
 export function TextRow({ text, isCode }: { text: string; isCode?: boolean }): ReactNode {
   return (
-    <Cell>
+    <ListRow>
       <AppText variant={isCode ? 'code' : 'subheadline'} selectable={isCode}>
         {text}
       </AppText>
-    </Cell>
+    </ListRow>
   );
 }
 
@@ -89,7 +89,7 @@ export function SwitchRow({ label, value, isDisabled, onChange }: SwitchRowProps
   }
 
   return (
-    <Cell
+    <ListRow
       accessory={
         // On iOS, Switch aligns itself to the top of its parent.
         <View>
@@ -104,6 +104,6 @@ export function SwitchRow({ label, value, isDisabled, onChange }: SwitchRowProps
       }
     >
       <AppText aria-hidden>{label}</AppText>
-    </Cell>
+    </ListRow>
   );
 }

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import type { PressType } from '../../modules/relay';
-import type { AppActivity } from '../../src/services/Services';
+import type { AppState } from '../../src/services/Services';
 import { ServicesContext } from '../../src/services/ServicesContext';
 import type { SimulatedButton, SimulatorClient } from '../support/SimulatorClient';
 import { createStandInPhone } from './createStandInPhone';
@@ -84,8 +84,8 @@ export class AppDriver {
     await this.emitPhoneEvent('cameraCode', text);
   }
 
-  async setAppActivity(activity: AppActivity) {
-    await this.emitPhoneEvent('appActivity', activity);
+  async setAppState(appState: AppState) {
+    await this.emitPhoneEvent('appState', appState);
   }
 
   async setNetworkAvailable(isAvailable: boolean) {

@@ -22,7 +22,7 @@ function createPermission() {
 /**
  * Returns `Services` whose functions are Jest mocks. By default the user grants every permission,
  * confirms every dialog, and picks the first option. `events` emits what the phone would report:
- * `cameraCode`, `cameraError`, `notificationTap`, `network` and `appActivity`.
+ * `cameraCode`, `cameraError`, `notificationTap`, `network` and `appState`.
  */
 export function createStandInPhone(relay: SimulatorClient) {
   const events = new EventEmitter().setMaxListeners(0);
@@ -67,7 +67,7 @@ export function createStandInPhone(relay: SimulatorClient) {
       shareFile: jest.fn().mockResolvedValue(undefined),
       playHaptic: jest.fn(),
       subscribeToNetwork: subscribeTo('network'),
-      subscribeToAppActivity: subscribeTo('appActivity'),
+      subscribeToAppState: subscribeTo('appState'),
     },
     SymbolImage: jest.fn().mockReturnValue(null),
   } satisfies Services;

@@ -1,4 +1,4 @@
-import { signSetupCode, verifySetupCode, type Verdict } from '../../src/setup-code';
+import { signSetupCode, verifySetupCode, type VerificationResult } from '../../src/setup-code';
 
 /** The fields of a valid code for a new binding. */
 export const defaultSetupCodeFields = {
@@ -29,7 +29,7 @@ export function createSetupCodeText(
 export const issueTime = new Date(defaultSetupCodeFields.iat * 1000);
 
 /** Signs the default code with `overrides`, and verifies it for an unbound button. */
-export function verifyFields(overrides: Record<string, unknown>): Verdict {
+export function verifyFields(overrides: Record<string, unknown>): VerificationResult {
   return verifySetupCode(createSetupCodeText(overrides), issueTime, null);
 }
 

@@ -4,7 +4,7 @@ import {
   getCanonicalJson,
   verifySetupCode,
   type JsonObject,
-  type Verdict,
+  type VerificationResult,
 } from '../../src/setup-code';
 import { readPreviousCode } from './previousCode';
 import { formatSummary } from './summary';
@@ -32,11 +32,11 @@ function verifyCode(filePath: string, options: VerifyOptions): void {
   if (!verdict.isAccepted) process.exitCode = 1;
 }
 
-function formatVerdictJson(verdict: Verdict): string {
+function formatVerdictJson(verdict: VerificationResult): string {
   return `{"verdict": "${verdict.isAccepted ? 'accepted' : verdict.reason}"}`;
 }
 
-function explainVerdict(verdict: Verdict, text: string): string {
+function explainVerdict(verdict: VerificationResult, text: string): string {
   if (verdict.isAccepted) return `Accepted\n\n${formatSummary(verdict.setupCode)}`;
   const explanation = `Rejected (${verdict.reason}): ${verdict.detail}`;
   if (verdict.reason !== 'invalid_signature') return explanation;

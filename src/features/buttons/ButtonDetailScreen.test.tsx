@@ -198,7 +198,7 @@ test('a button that is deleted while its screen is open says so', async () => {
   await openBoundButton();
   await act(() => app.relay.deleteAllData());
 
-  await app.setAppActivity('active');
+  await app.setAppState('active');
 
   expect(screen.getByText('This button was removed')).toBeVisible();
 });

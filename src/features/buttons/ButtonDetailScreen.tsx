@@ -7,7 +7,7 @@ import { formatTime } from '../../ui/format';
 import { ActionRow, ValueRow } from '../../ui/rows';
 import { RecentEvents } from '../events/RecentEvents';
 import { EndpointSection } from './EndpointSection';
-import { FirstSetupNotice } from './FirstSetupNotice';
+import { FirstSetupBanner } from './FirstSetupBanner';
 import { MissingButtonScreen } from './MissingButtonScreen';
 import { PressesSection } from './PressesSection';
 import { RemovalSection } from './RemovalSection';
@@ -31,7 +31,7 @@ export function ButtonDetailScreen({ buttonId }: { buttonId: string }): ReactNod
         <StatusCard buttons={[button]} />
         {binding ? (
           <>
-            <FirstSetupNotice />
+            <FirstSetupBanner />
             <TestFire buttonId={buttonId} />
           </>
         ) : (

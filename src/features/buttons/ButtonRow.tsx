@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { AppText } from '../../ui/AppText';
-import { Cell, DisclosureIndicator } from '../../ui/Cell';
 import { IconLabel } from '../../ui/IconLabel';
-import { Line } from '../../ui/Line';
+import { ListRow, DisclosureIndicator } from '../../ui/ListRow';
+import { WrappingRow } from '../../ui/WrappingRow';
 import { formatTime, joinParts } from '../../ui/format';
 import { explainError } from '../events/deliveryMessages';
 import { eventStatusLabels } from '../events/eventLabels';
@@ -20,7 +20,7 @@ export function ButtonRow({ button }: { button: ButtonSummary }): ReactNode {
   const backlog = describeBacklog(button);
 
   return (
-    <Cell
+    <ListRow
       accessibilityLabel={joinParts(
         [
           name,
@@ -36,24 +36,24 @@ export function ButtonRow({ button }: { button: ButtonSummary }): ReactNode {
       accessory={<DisclosureIndicator />}
       onPress={() => router.navigate(`/buttons/${button.id}`)}
     >
-      <Line>
+      <WrappingRow>
         <AppText variant="headline">{name}</AppText>
-        <Line>
+        <WrappingRow>
           <IconLabel {...connection} variant="footnote" />
           {battery && <IconLabel {...battery} variant="footnote" />}
-        </Line>
-      </Line>
+        </WrappingRow>
+      </WrappingRow>
       <AppText variant="subheadline" color="secondaryText">
         {host}
       </AppText>
-      <Line>
+      <WrappingRow>
         {lastStatus && <IconLabel {...lastStatus} />}
         <AppText variant="footnote" color="secondaryText">
           {lastTime}
         </AppText>
-      </Line>
+      </WrappingRow>
       {backlog !== null && <AppText variant="footnote">{backlog}</AppText>}
-    </Cell>
+    </ListRow>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SymbolName } from '../../services/SymbolName';
 import { AppText } from '../../ui/AppText';
-import { ButtonDisc } from '../../ui/ButtonDisc';
+import { ButtonIllustration } from '../../ui/ButtonIllustration';
 import { Icon, type IconStyle } from '../../ui/Icon';
 import { useColors } from '../../ui/theme';
 import type { DeliveryStatus } from './deliveryStatus';
@@ -29,7 +29,7 @@ export function DeliveryPath({
       style={styles.path}
     >
       <PathNode label="Button">
-        <ButtonDisc size={nodeSize} />
+        <ButtonIllustration size={nodeSize} />
       </PathNode>
       <PathLink icon={isBluetoothBroken ? icon : undefined} isDashed={isBluetoothBroken} />
       <PathNode label="iPhone">

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import { usePhoneState } from '../../store/selectors';
+import { Banner } from '../../ui/Banner';
 import { statusIcons } from '../../ui/Icon';
-import { Notice } from '../../ui/Notice';
 import { ActionRow } from '../../ui/rows';
 import { storageErrorMessages } from '../../ui/storageErrorMessages';
 import { bluetoothMessages } from '../pairing/pairingMessages';
@@ -14,26 +14,26 @@ export function HomeBanners(): ReactNode {
   return (
     <>
       {storageError && (
-        <Notice
+        <Banner
           icon={statusIcons.failure}
           title="Storage problem"
           message={storageErrorMessages[storageError]}
         >
           {storageError === 'corrupt' && <DeleteAllDataRow />}
-        </Notice>
+        </Banner>
       )}
       {bluetoothState !== 'poweredOn' && bluetoothState !== 'unknown' && (
-        <Notice
+        <Banner
           icon={{ symbol: 'antenna.radiowaves.left.and.right.slash', color: 'failed' }}
           {...bluetoothMessages[bluetoothState]}
         >
           {bluetoothState === 'unauthorized' && (
             <ActionRow label="Open Settings" onPress={() => void system.openSettings()} />
           )}
-        </Notice>
+        </Banner>
       )}
       {!isOnline && (
-        <Notice icon={{ symbol: 'wifi.slash', color: 'waiting' }} title="No internet connection" />
+        <Banner icon={{ symbol: 'wifi.slash', color: 'waiting' }} title="No internet connection" />
       )}
     </>
   );

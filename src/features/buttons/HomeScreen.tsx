@@ -2,12 +2,12 @@ import { router, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { usePhoneState } from '../../store/selectors';
 import { ActionButton, ActionStack } from '../../ui/ActionButton';
-import { ButtonDisc } from '../../ui/ButtonDisc';
-import { Group } from '../../ui/Group';
+import { ButtonIllustration } from '../../ui/ButtonIllustration';
+import { ListGroup } from '../../ui/ListGroup';
 import { PlainButton } from '../../ui/PlainButton';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
-import { Statement } from '../../ui/Statement';
+import { StatusHeader } from '../../ui/StatusHeader';
 import { StepRow } from '../../ui/StepRow';
 import { Toolbar } from '../../ui/Toolbar';
 import { useOpenEventLog } from '../events/logFilter';
@@ -73,15 +73,15 @@ function HomeToolbar(): ReactNode {
 function EmptyHome(): ReactNode {
   return (
     <>
-      <Statement
-        illustration={<ButtonDisc size={104} />}
+      <StatusHeader
+        illustration={<ButtonIllustration size={104} />}
         title="No buttons yet"
         message="Pair, then scan. After that, every press goes straight to your provider."
       />
-      <Group>
+      <ListGroup>
         <StepRow number={1} text="Pair your Flic button." />
         <StepRow number={2} text="Scan your setup code." />
-      </Group>
+      </ListGroup>
     </>
   );
 }

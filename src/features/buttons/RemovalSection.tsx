@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import { useAppStore } from '../../store/AppStoreProvider';
-import { Group } from '../../ui/Group';
+import { ListGroup } from '../../ui/ListGroup';
 import { joinParts } from '../../ui/format';
 import { returnToHome } from '../../ui/navigation';
 import { ActionRow } from '../../ui/rows';
@@ -30,11 +30,11 @@ export function RemovalSection({ button }: { button: ButtonSummary }): ReactNode
   });
 
   return (
-    <Group>
+    <ListGroup>
       {button.binding && (
         <ActionRow label="Unbind endpoint" isDestructive onPress={confirmUnbind} />
       )}
       <ActionRow label="Unpair" isDestructive onPress={confirmUnpair} />
-    </Group>
+    </ListGroup>
   );
 }

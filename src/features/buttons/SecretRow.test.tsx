@@ -11,9 +11,9 @@ async function openBoundButton(options) {
   await app.openApp('/buttons/van');
 }
 
-function authenticateWithActivity(activity) {
+function authenticateWithAppState(appState) {
   app.phone.system.authenticateUser.mockImplementation(async () => {
-    app.phone.events.emit('appActivity', activity);
+    app.phone.events.emit('appState', appState);
     return 'authenticated';
   });
 }
@@ -32,16 +32,16 @@ describe('a token of 12 characters', () => {
   });
 
   test('is revealed although the Face ID prompt makes the app inactive', async () => {
-    authenticateWithActivity('inactive');
+    authenticateWithAppState('inactive');
 
     await app.tapControl(/^Token/);
-    await app.setAppActivity('active');
+    await app.setAppState('active');
 
     expect(screen.getByText(token)).toBeVisible();
   });
 
   test('stays hidden if the app enters the background during authentication', async () => {
-    authenticateWithActivity('background');
+    authenticateWithAppState('background');
 
     await app.tapControl(/^Token/);
 
@@ -69,8 +69,8 @@ describe('a token of 12 characters', () => {
 
   test.each([
     ['it is tapped', () => app.tapControl(/^Token/)],
-    ['the app switcher opens', () => app.setAppActivity('inactive')],
-    ['the app enters the background', () => app.setAppActivity('background')],
+    ['the app switcher opens', () => app.setAppState('inactive')],
+    ['the app enters the background', () => app.setAppState('background')],
     ['another screen opens', () => app.tapControl('Open Event Log')],
   ])('is hidden again when %s', async (_description, hideToken) => {
     await app.tapControl(/^Token/);

@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useServices } from '../../services/ServicesContext';
-import { useAppActivity } from '../../services/useAppActivity';
+import { useAppState } from '../../services/useAppState';
 import { AppText } from '../../ui/AppText';
 import { ValueRow } from '../../ui/rows';
 import { useAction } from '../../ui/useAction';
@@ -17,9 +17,9 @@ export function SecretRow({ label, secret }: { label: string; secret: string }):
   const secretName = label.toLowerCase();
 
   useFocusEffect(useCallback(() => () => setVisibility('hidden'), []));
-  useAppActivity((activity) => {
+  useAppState((appState) => {
     // The Face ID prompt itself makes the app inactive, which must not cancel the reveal.
-    if (activity === 'background' || (activity === 'inactive' && isRevealed))
+    if (appState === 'background' || (appState === 'inactive' && isRevealed))
       setVisibility('hidden');
   });
 

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePhoneState } from '../../store/selectors';
-import { Group } from '../../ui/Group';
-import { AnnouncedStatement } from '../../ui/Statement';
+import { ListGroup } from '../../ui/ListGroup';
+import { AnnouncedStatusHeader } from '../../ui/StatusHeader';
 import { formatTime } from '../../ui/format';
 import { ActionRow, LinkRow, ValueRow } from '../../ui/rows';
 import { DeliveryPath } from './DeliveryPath';
@@ -21,9 +21,9 @@ export function StatusCard({ buttons }: { buttons: ButtonSummary[] }): ReactNode
   const nextAttemptAt = affectedButton?.nextAttemptAt ?? null;
 
   return (
-    <Group>
+    <ListGroup>
       <View style={styles.statement}>
-        <AnnouncedStatement
+        <AnnouncedStatusHeader
           illustration={<DeliveryPath icon={icon} brokenLink={brokenLink} />}
           caption={isSubset ? affectedButtons.map(({ name }) => name).join(', ') : undefined}
           title={title}
@@ -34,7 +34,7 @@ export function StatusCard({ buttons }: { buttons: ButtonSummary[] }): ReactNode
         <ValueRow label="Next attempt" value={formatTime(nextAttemptAt)} />
       )}
       {affectedButton && <RepairRow button={affectedButton} repair={repair} />}
-    </Group>
+    </ListGroup>
   );
 }
 

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { pressTypes, type PressType, type TestResult } from '../../../modules/relay';
 import { useServices } from '../../services/ServicesContext';
 import { ActionButton } from '../../ui/ActionButton';
+import { Banner } from '../../ui/Banner';
 import { statusIcons } from '../../ui/Icon';
-import { Notice } from '../../ui/Notice';
 import { TextRow, ValueRow } from '../../ui/rows';
 import { useAction } from '../../ui/useAction';
 import { getEventMessage } from '../events/deliveryMessages';
@@ -38,21 +38,21 @@ export function TestFire({ buttonId }: { buttonId: string }): ReactNode {
         isBusy={isSending}
         onPress={chooseType}
       />
-      {result && <TestResultNotice {...result} />}
+      {result && <TestResultBanner {...result} />}
     </>
   );
 }
 
-function TestResultNotice({ event, responsePreview }: TestResult): ReactNode {
+function TestResultBanner({ event, responsePreview }: TestResult): ReactNode {
   const isDelivered = event.status === 'delivered';
   return (
-    <Notice
+    <Banner
       icon={isDelivered ? statusIcons.success : statusIcons.failure}
       title={isDelivered ? 'Test delivered' : 'Test failed'}
       message={isDelivered ? undefined : getEventMessage(event)}
     >
       {event.httpStatus !== null && <ValueRow label="Response" value={formatResponse(event)} />}
       {responsePreview ? <TextRow text={responsePreview} isCode /> : null}
-    </Notice>
+    </Banner>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import type { Attempt } from '../../../modules/relay';
 import { AppText } from '../../ui/AppText';
-import { Cell } from '../../ui/Cell';
 import { IconLabel } from '../../ui/IconLabel';
-import { Line } from '../../ui/Line';
+import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
+import { WrappingRow } from '../../ui/WrappingRow';
 import { formatTime, joinParts } from '../../ui/format';
 import { eventStatusLabels, formatResponse } from './eventLabels';
 
@@ -29,14 +29,14 @@ function AttemptRow({ attempt }: { attempt: Attempt }): ReactNode {
     ' · ',
   );
   return (
-    <Cell accessibilityLabel={`Attempt at ${time}, ${status.label}, ${details}`}>
-      <Line>
+    <ListRow accessibilityLabel={`Attempt at ${time}, ${status.label}, ${details}`}>
+      <WrappingRow>
         <AppText>{time}</AppText>
         <IconLabel {...status} />
-      </Line>
+      </WrappingRow>
       <AppText variant="footnote" color="secondaryText">
         {details}
       </AppText>
-    </Cell>
+    </ListRow>
   );
 }

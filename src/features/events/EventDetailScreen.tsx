@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import type { ButtonState, EventDetail, RelayEvent } from '../../../modules/relay';
 import { useButtonStates, useWaitReason } from '../../store/selectors';
 import { ActionButton } from '../../ui/ActionButton';
-import { Group } from '../../ui/Group';
+import { ListGroup } from '../../ui/ListGroup';
 import { MissingItemScreen } from '../../ui/MissingItemScreen';
 import { Screen } from '../../ui/Screen';
-import { AnnouncedStatement } from '../../ui/Statement';
+import { AnnouncedStatusHeader } from '../../ui/StatusHeader';
 import { formatTime } from '../../ui/format';
 import { ValueRow } from '../../ui/rows';
 import { AttemptsSection } from './AttemptsSection';
@@ -31,9 +31,9 @@ export function EventDetailScreen({ eventId }: { eventId: string }): ReactNode {
       {detail ? (
         <EventSections {...detail} />
       ) : (
-        <Group>
+        <ListGroup>
           <LoadStatus status={status} retryLoad={reloadValue} />
-        </Group>
+        </ListGroup>
       )}
     </Screen>
   );
@@ -50,7 +50,7 @@ function EventSections({ event, request, attempts }: EventDetail): ReactNode {
 
   return (
     <>
-      <AnnouncedStatement
+      <AnnouncedStatusHeader
         icon={{ symbol, color }}
         caption={`${event.buttonName} · ${eventTypeLabels[event.type]}`}
         title={statusLabel}
@@ -65,7 +65,7 @@ function EventSections({ event, request, attempts }: EventDetail): ReactNode {
           onPress={() => resendEvents({ eventIds: [event.id] })}
         />
       )}
-      <Group>
+      <ListGroup>
         <ValueRow label="Time" value={formatTime(event.occurredAt)} />
         {event.deliveredAt !== null && (
           <ValueRow label="Delivered" value={formatTime(event.deliveredAt)} />
@@ -76,7 +76,7 @@ function EventSections({ event, request, attempts }: EventDetail): ReactNode {
         {nextAttemptAt !== undefined && (
           <ValueRow label="Next attempt" value={formatTime(nextAttemptAt)} />
         )}
-      </Group>
+      </ListGroup>
       <AttemptsSection attempts={attempts} />
       <RequestSection {...request} />
     </>

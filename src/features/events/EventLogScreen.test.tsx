@@ -65,11 +65,11 @@ describe('an open log', () => {
   });
 
   test('shows events that arrived in the background on return', async () => {
-    await app.setAppActivity('background');
+    await app.setAppState('background');
     app.channel.dropsNotifications = true;
     await app.pressButton();
 
-    await app.setAppActivity('active');
+    await app.setAppState('active');
 
     expect(listRows()).toEqual(['Single press, Van, Delivered']);
   });

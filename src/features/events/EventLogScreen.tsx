@@ -4,8 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import type { EventFilter } from '../../store/EventCache';
 import { useEventIds } from '../../store/useEventIds';
-import { Group } from '../../ui/Group';
-import { Statement } from '../../ui/Statement';
+import { ListGroup } from '../../ui/ListGroup';
+import { StatusHeader } from '../../ui/StatusHeader';
 import { metrics } from '../../ui/theme';
 import { EventRow } from './EventRow';
 import { LoadStatus } from './LoadStatus';
@@ -41,9 +41,9 @@ export function EventLogScreen(): ReactNode {
         data={eventIds}
         keyExtractor={(eventId) => eventId}
         renderItem={({ item: eventId, index }) => (
-          <Group isFirst={index === 0} isLast={isLoaded && index === eventIds.length - 1}>
+          <ListGroup isFirst={index === 0} isLast={isLoaded && index === eventIds.length - 1}>
             <EventRow eventId={eventId} showsButtonName />
-          </Group>
+          </ListGroup>
         )}
         onEndReached={loadNextPage}
         ListHeaderComponent={
@@ -55,9 +55,9 @@ export function EventLogScreen(): ReactNode {
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={isLoaded ? <EmptyLog failuresOnly={filter.failuresOnly} /> : undefined}
         ListFooterComponent={
-          <Group isFirst={eventIds.length === 0}>
+          <ListGroup isFirst={eventIds.length === 0}>
             <LoadStatus {...loadState} />
-          </Group>
+          </ListGroup>
         }
       />
       <Stack.Screen options={screenOptions} />
@@ -67,7 +67,7 @@ export function EventLogScreen(): ReactNode {
 
 function EmptyLog({ failuresOnly }: EventFilter): ReactNode {
   return (
-    <Statement
+    <StatusHeader
       icon={{ symbol: 'list.bullet', color: 'secondaryText' }}
       title={failuresOnly ? 'No failures' : 'No events yet'}
       message={

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useEvent, useWaitReason } from '../../store/selectors';
 import { AppText } from '../../ui/AppText';
-import { Cell, DisclosureIndicator } from '../../ui/Cell';
 import { IconLabel } from '../../ui/IconLabel';
-import { Line } from '../../ui/Line';
+import { ListRow, DisclosureIndicator } from '../../ui/ListRow';
+import { WrappingRow } from '../../ui/WrappingRow';
 import { formatTime, joinParts } from '../../ui/format';
 import { explainError, getCurrentError } from './deliveryMessages';
 import { eventStatusLabels, eventTypeLabels, formatResponse } from './eventLabels';
@@ -31,7 +31,7 @@ export const EventRow = memo(function EventRow({
   const cause = error && explainError(error).cause;
 
   return (
-    <Cell
+    <ListRow
       accessibilityLabel={joinParts(
         [typeLabel, event.buttonName, status.label, response, time, cause],
         ', ',
@@ -39,11 +39,11 @@ export const EventRow = memo(function EventRow({
       accessory={<DisclosureIndicator />}
       onPress={() => router.navigate(`/events/${eventId}`)}
     >
-      <Line>
+      <WrappingRow>
         <AppText>{typeLabel}</AppText>
         <IconLabel {...status} />
-      </Line>
-      <Line>
+      </WrappingRow>
+      <WrappingRow>
         <AppText variant="footnote" color="secondaryText">
           {joinParts([showsButtonName && event.buttonName, time], ' · ')}
         </AppText>
@@ -52,8 +52,8 @@ export const EventRow = memo(function EventRow({
             {response}
           </AppText>
         )}
-      </Line>
+      </WrappingRow>
       {cause !== null && <AppText variant="footnote">{cause}</AppText>}
-    </Cell>
+    </ListRow>
   );
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import type { EventIdsResult } from '../../store/useEventIds';
-import { Cell } from '../../ui/Cell';
+import { ListRow } from '../../ui/ListRow';
 import { ActionRow, TextRow } from '../../ui/rows';
 
 /** The last rows of a list of events, while a page is loading or after it has failed to load. */
@@ -11,9 +11,9 @@ export function LoadStatus({ status, retryLoad }: Omit<EventIdsResult, 'eventIds
       return null;
     case 'loading':
       return (
-        <Cell accessibilityLabel="Loading">
+        <ListRow accessibilityLabel="Loading">
           <ActivityIndicator />
-        </Cell>
+        </ListRow>
       );
     case 'failed':
       return (

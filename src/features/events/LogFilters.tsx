@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import type { EventFilter } from '../../store/EventCache';
 import { useButton, useButtons } from '../../store/selectors';
-import { Group } from '../../ui/Group';
+import { ListGroup } from '../../ui/ListGroup';
 import { PickerRow, SwitchRow } from '../../ui/rows';
 import { useAction } from '../../ui/useAction';
 
@@ -26,7 +26,7 @@ export function LogFilters({ filter, onChange }: LogFiltersProps): ReactNode {
   });
 
   return (
-    <Group>
+    <ListGroup>
       <PickerRow
         label="Button"
         value={selectedButton?.name ?? allButtonsLabel}
@@ -37,6 +37,6 @@ export function LogFilters({ filter, onChange }: LogFiltersProps): ReactNode {
         value={filter.failuresOnly ?? false}
         onChange={(failuresOnly) => onChange({ ...filter, failuresOnly })}
       />
-    </Group>
+    </ListGroup>
   );
 }

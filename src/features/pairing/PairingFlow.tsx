@@ -5,11 +5,11 @@ import { useButton } from '../../store/selectors';
 import { ActionButton } from '../../ui/ActionButton';
 import { statusIcons } from '../../ui/Icon';
 import { Screen } from '../../ui/Screen';
-import { AnnouncedStatement } from '../../ui/Statement';
+import { AnnouncedStatusHeader } from '../../ui/StatusHeader';
 import { getErrorMessage } from '../../ui/storageErrorMessages';
 import { NameForm, type SubmitActions } from '../buttons/NameForm';
 import { maskSerial } from '../buttons/masking';
-import { ScanProgress } from './ScanProgress';
+import { PairingProgress } from './PairingProgress';
 import { failureMessages } from './pairingMessages';
 import { usePairing } from './usePairing';
 
@@ -28,7 +28,7 @@ export function PairingFlow({ getSubmitActions }: PairingFlowProps): ReactNode {
     case 'paired':
       return (
         <Screen>
-          <AnnouncedStatement
+          <AnnouncedStatusHeader
             icon={statusIcons.success}
             title="Button paired"
             message={`Serial ${maskSerial(progress.serial)}`}
@@ -39,7 +39,7 @@ export function PairingFlow({ getSubmitActions }: PairingFlowProps): ReactNode {
     case 'saveFailed':
       return (
         <Screen>
-          <AnnouncedStatement
+          <AnnouncedStatusHeader
             icon={statusIcons.failure}
             title="Couldn't save the button"
             message={getErrorMessage(progress.error)}
@@ -50,7 +50,10 @@ export function PairingFlow({ getSubmitActions }: PairingFlowProps): ReactNode {
     case 'failed':
       return (
         <Screen>
-          <AnnouncedStatement icon={statusIcons.warning} {...failureMessages[progress.failure]} />
+          <AnnouncedStatusHeader
+            icon={statusIcons.warning}
+            {...failureMessages[progress.failure]}
+          />
           {progress.failure === 'bluetoothUnauthorized' ? (
             <ActionButton
               label="Open Settings"
@@ -65,7 +68,7 @@ export function PairingFlow({ getSubmitActions }: PairingFlowProps): ReactNode {
     default:
       return (
         <Screen>
-          <ScanProgress step={progress.step} />
+          <PairingProgress step={progress.step} />
         </Screen>
       );
   }

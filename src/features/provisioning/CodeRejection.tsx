@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { ActionButton, ActionStack } from '../../ui/ActionButton';
 import { statusIcons } from '../../ui/Icon';
 import { Section } from '../../ui/Section';
-import { AnnouncedStatement } from '../../ui/Statement';
+import { AnnouncedStatusHeader } from '../../ui/StatusHeader';
 import { openFromHome } from '../../ui/navigation';
 import { TextRow } from '../../ui/rows';
-import type { Review } from './review';
+import type { ScanVerification } from './scanVerification';
 import { useChooseButton } from './useChooseButton';
 
-type RejectedReview = Extract<Review, { outcome: 'rejected' }>;
+type RejectedReview = Extract<ScanVerification, { outcome: 'rejected' }>;
 
 function describeCause({ rejection, button }: RejectedReview): string {
   const buttonName = button?.name ?? 'Your button';
@@ -40,7 +40,7 @@ export function CodeRejection(review: RejectedReview): ReactNode {
   const chooseButton = useChooseButton();
   return (
     <>
-      <AnnouncedStatement
+      <AnnouncedStatusHeader
         icon={statusIcons.failure}
         title={
           rejection.reason === 'unsupported_version' ? 'Update the app' : 'Setup code not accepted'

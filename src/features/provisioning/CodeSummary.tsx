@@ -3,9 +3,9 @@ import type { ButtonConfiguration } from '../../../modules/relay';
 import type { SetupCode } from '../../setup-code';
 import { useButtons } from '../../store/selectors';
 import { ActionButton } from '../../ui/ActionButton';
+import { Banner, type BannerProps } from '../../ui/Banner';
 import { statusIcons } from '../../ui/Icon';
-import { Notice, type NoticeProps } from '../../ui/Notice';
-import { Statement } from '../../ui/Statement';
+import { StatusHeader } from '../../ui/StatusHeader';
 import { PickerRow, ValueRow } from '../../ui/rows';
 import { PressesSection } from '../buttons/PressesSection';
 import { maskSerial } from '../buttons/masking';
@@ -20,13 +20,13 @@ interface CodeSummaryProps {
 }
 
 /** A first scan proves only that the code is intact, so its badge never says "verified". */
-const newProviderBadge: NoticeProps = {
+const newProviderBadge: BannerProps = {
   icon: { symbol: 'questionmark.circle.fill', color: 'waiting' },
   title: 'New provider',
   message: 'Confirm only if you trust whoever gave you this code.',
 };
 
-const sameProviderBadge: NoticeProps = {
+const sameProviderBadge: BannerProps = {
   icon: { symbol: 'checkmark.seal.fill', color: 'delivered' },
   title: 'Verified update',
   message: "Signed by the provider of this button's current code.",
@@ -47,19 +47,19 @@ export function CodeSummary({
 
   return (
     <>
-      <Statement
+      <StatusHeader
         icon={{ symbol: 'server.rack', color: 'accent' }}
         caption="Send presses to"
         title={host}
       />
-      <Notice {...getBadge(button, canChoose)}>
+      <Banner {...getBadge(button, canChoose)}>
         {previousHost !== host && <ValueRow label="Replaces" value={previousHost} />}
         {canChoose ? (
           <PickerRow label="Button" value={button?.name ?? 'Choose'} onPress={chooseButton} />
         ) : (
           <ValueRow label="Button" value={button?.name ?? unpairedLabel} />
         )}
-      </Notice>
+      </Banner>
       <PressesSection binding={setupCode} />
       {button ? (
         <ActionButton label="Confirm" isPrimary isBusy={isSaving} onPress={onConfirm} />
@@ -74,7 +74,7 @@ export function CodeSummary({
   );
 }
 
-function getBadge(button: ButtonConfiguration | undefined, canChoose: boolean): NoticeProps {
+function getBadge(button: ButtonConfiguration | undefined, canChoose: boolean): BannerProps {
   if (!button && canChoose) {
     return {
       icon: statusIcons.information,

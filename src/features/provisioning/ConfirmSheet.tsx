@@ -4,7 +4,7 @@ import { ActionButton } from '../../ui/ActionButton';
 import { statusIcons } from '../../ui/Icon';
 import { MissingItemScreen } from '../../ui/MissingItemScreen';
 import { Screen } from '../../ui/Screen';
-import { AnnouncedStatement } from '../../ui/Statement';
+import { AnnouncedStatusHeader } from '../../ui/StatusHeader';
 import { SurfaceContext } from '../../ui/theme';
 import { CodeRejection } from './CodeRejection';
 import { CodeSummary } from './CodeSummary';
@@ -31,7 +31,7 @@ function Confirmation({ scan }: { scan: Scan }): ReactNode {
   if (hasReviewFailed) {
     return (
       <>
-        <AnnouncedStatement
+        <AnnouncedStatusHeader
           icon={statusIcons.warning}
           title="Couldn't check the setup code"
           message="This iPhone's keychain couldn't be read. Nothing was changed."

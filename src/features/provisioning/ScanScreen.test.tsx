@@ -28,7 +28,7 @@ describe('with the camera denied', () => {
   test('the camera starts once it is allowed in Settings', async () => {
     app.phone.camera.status = 'granted';
 
-    await app.setAppActivity('active');
+    await app.setAppState('active');
 
     expect(queryActiveCamera()).toBeVisible();
   });
@@ -124,7 +124,7 @@ describe('with the camera allowed', () => {
   });
 
   test('the camera stops in the background', async () => {
-    await app.setAppActivity('background');
+    await app.setAppState('background');
 
     expect(queryActiveCamera()).toBeNull();
   });

@@ -2,12 +2,12 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
-import { useAppActivity } from '../../services/useAppActivity';
+import { useAppState } from '../../services/useAppState';
 import { usePermission } from '../../services/usePermission';
 import { ActionButton, ActionStack } from '../../ui/ActionButton';
 import { AppText } from '../../ui/AppText';
 import type { IconStyle } from '../../ui/Icon';
-import { AnnouncedStatement } from '../../ui/Statement';
+import { AnnouncedStatusHeader } from '../../ui/StatusHeader';
 import { metrics, viewfinderColors } from '../../ui/theme';
 
 interface ViewfinderProps {
@@ -26,7 +26,7 @@ export function Viewfinder({ instruction, isPaused, onCodeScanned }: ViewfinderP
   const [isInBackground, setIsInBackground] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
 
-  useAppActivity((activity) => setIsInBackground(activity === 'background'));
+  useAppState((appState) => setIsInBackground(appState === 'background'));
   useEffect(() => {
     if (status === 'undetermined' && !hasFailed)
       requestPermission().catch(() => setHasFailed(true));
@@ -35,7 +35,7 @@ export function Viewfinder({ instruction, isPaused, onCodeScanned }: ViewfinderP
   if (status === 'denied') {
     return (
       <>
-        <AnnouncedStatement
+        <AnnouncedStatusHeader
           icon={cameraIcon}
           title="The camera isn't allowed"
           message="Allow Button Relay to use the camera in Settings, or use a photo of the code."
@@ -47,7 +47,7 @@ export function Viewfinder({ instruction, isPaused, onCodeScanned }: ViewfinderP
   if (hasFailed) {
     return (
       <>
-        <AnnouncedStatement
+        <AnnouncedStatusHeader
           icon={cameraIcon}
           title="The camera couldn't start"
           message="Try again, or use a photo of the code."

@@ -4,7 +4,7 @@ import { matchesSerial } from '../../setup-code';
 import type { AppStore } from '../../store/AppStore';
 import { getButton, updateButton } from '../buttons/actions';
 import { writeBindingSecrets } from '../buttons/bindingSecrets';
-import { verifyForButton } from './review';
+import { verifyForButton } from './scanVerification';
 
 /** Verifies `text` against the button's binding as it is now, and saves the new binding. */
 export function bindButton(

@@ -6,14 +6,14 @@ import { useAppStore } from '../../store/AppStoreProvider';
 import { useButtons, useSettings } from '../../store/selectors';
 import { openFromHome } from '../../ui/navigation';
 import { saveFailureTitle, useAction } from '../../ui/useAction';
-import { isFirstSetupNoticeShownAtom } from '../buttons/FirstSetupNotice';
+import { isFirstSetupBannerShownAtom } from '../buttons/FirstSetupBanner';
 import { bindButton } from './actions';
-import { reviewScan, type Review } from './review';
 import type { Scan } from './scanState';
+import { verifyScan, type ScanVerification } from './scanVerification';
 
 interface Confirmation {
   /** Undefined while the keychain is being read. */
-  review: Review | undefined;
+  review: ScanVerification | undefined;
   hasReviewFailed: boolean;
   retryReview: () => void;
   isSaving: boolean;
@@ -25,13 +25,13 @@ export function useConfirmation(scan: Scan): Confirmation {
   const appStore = useAppStore();
   const buttons = useButtons();
   const { firstRunDone } = useSettings();
-  const setIsFirstSetupNoticeShown = useSetAtom(isFirstSetupNoticeShownAtom);
+  const setIsFirstSetupBannerShown = useSetAtom(isFirstSetupBannerShownAtom);
 
   const currentReview = useAsyncValue(
-    useCallback(() => reviewScan(keychain, scan, buttons), [keychain, scan, buttons]),
+    useCallback(() => verifyScan(keychain, scan, buttons), [keychain, scan, buttons]),
   );
   // Saving makes the code stale for its own binding, so the sheet keeps the review it confirmed.
-  const [confirmedReview, setConfirmedReview] = useState<Review>();
+  const [confirmedReview, setConfirmedReview] = useState<ScanVerification>();
   const review = confirmedReview ?? currentReview.value;
 
   const outcome = review?.outcome;
@@ -52,7 +52,7 @@ export function useConfirmation(scan: Scan): Confirmation {
     }
     openFromHome(`/buttons/${buttonId}`);
     if (!firstRunDone) {
-      setIsFirstSetupNoticeShown(true);
+      setIsFirstSetupBannerShown(true);
       void notifications.requestPermission();
     }
   });

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { useServices } from '../../services/ServicesContext';
-import { ButtonDisc } from '../../ui/ButtonDisc';
+import { ButtonIllustration } from '../../ui/ButtonIllustration';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
-import { Statement } from '../../ui/Statement';
+import { StatusHeader } from '../../ui/StatusHeader';
 import { TextRow } from '../../ui/rows';
-import { backgroundAdvice } from '../buttons/FirstSetupNotice';
+import { backgroundAdvice } from '../buttons/FirstSetupBanner';
 
 export function AboutScreen(): ReactNode {
   const { system } = useServices();
   return (
     <Screen>
-      <Statement
-        illustration={<ButtonDisc size={72} />}
+      <StatusHeader
+        illustration={<ButtonIllustration size={72} />}
         title="Button Relay"
         message={`Version ${system.appVersion}`}
       />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { requestBodyFields, requestHeaders, setupCodeFields, signingRules } from '../../setup-code';
 import { AppText } from '../../ui/AppText';
-import { Cell } from '../../ui/Cell';
+import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { TextRow } from '../../ui/rows';
@@ -35,11 +35,11 @@ export function PayloadFormatScreen(): ReactNode {
 
 function FieldRows({ fields }: { fields: typeof requestBodyFields }): ReactNode {
   return fields.map(({ name, description }) => (
-    <Cell key={name} accessibilityLabel={`${name}, ${description}`}>
+    <ListRow key={name} accessibilityLabel={`${name}, ${description}`}>
       <AppText variant="codeHeadline" color="accent">
         {name}
       </AppText>
       <AppText variant="subheadline">{description}</AppText>
-    </Cell>
+    </ListRow>
   ));
 }

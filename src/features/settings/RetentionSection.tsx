@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useSettings } from '../../store/selectors';
 import { AppText } from '../../ui/AppText';
-import { Cell } from '../../ui/Cell';
+import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { Stepper } from '../../ui/Stepper';
 import { formatCount } from '../../ui/format';
@@ -25,7 +25,7 @@ export function RetentionSection(): ReactNode {
       title="Log retention"
       footer="The log holds up to 5,000 events. A press that is still waiting is never removed."
     >
-      <Cell
+      <ListRow
         accessory={
           <Stepper
             decrement={{
@@ -42,7 +42,7 @@ export function RetentionSection(): ReactNode {
         }
       >
         <AppText>Keep events for {formatCount(retentionDays, 'day')}</AppText>
-      </Cell>
+      </ListRow>
     </Section>
   );
 }

@@ -112,7 +112,7 @@ describe('with notifications denied', () => {
   test('the toggle is on again once they are allowed in Settings', async () => {
     app.phone.notifications.status = 'granted';
 
-    await app.setAppActivity('active');
+    await app.setAppState('active');
 
     expect(getSwitch('Notify on failure')).toBeChecked();
   });

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Group } from '../../ui/Group';
+import { ListGroup } from '../../ui/ListGroup';
 import { Screen } from '../../ui/Screen';
 import { returnToHome } from '../../ui/navigation';
 import { LinkRow } from '../../ui/rows';
@@ -13,16 +13,16 @@ export function SettingsScreen(): ReactNode {
     <Screen>
       <NotificationsSection />
       <RetentionSection />
-      <Group>
+      <ListGroup>
         <LinkRow
           label="Payload Format"
           onPress={() => router.navigate('/settings/payload-format')}
         />
         <LinkRow label="About" onPress={() => router.navigate('/settings/about')} />
-      </Group>
-      <Group>
+      </ListGroup>
+      <ListGroup>
         <DeleteAllDataRow onDeleted={returnToHome} />
-      </Group>
+      </ListGroup>
     </Screen>
   );
 }

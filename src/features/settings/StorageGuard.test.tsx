@@ -29,7 +29,7 @@ test.each([
 
 test.each([
   ['"Try again"', () => app.tapControl('Try again')],
-  ['returning to the app', () => app.setAppActivity('active')],
+  ['returning to the app', () => app.setAppState('active')],
 ])('%s shows the saved buttons once storage works', async (_description, retryLoad) => {
   await openWithStorageError('locked');
 

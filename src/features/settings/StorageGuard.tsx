@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useAppStore } from '../../store/AppStoreProvider';
 import { useLoadState } from '../../store/selectors';
 import { ActionButton } from '../../ui/ActionButton';
-import { Group } from '../../ui/Group';
 import { statusIcons } from '../../ui/Icon';
+import { ListGroup } from '../../ui/ListGroup';
 import { Screen } from '../../ui/Screen';
-import { Statement } from '../../ui/Statement';
+import { StatusHeader } from '../../ui/StatusHeader';
 import { storageErrorMessages } from '../../ui/storageErrorMessages';
 import { DeleteAllDataRow } from './DeleteAllDataRow';
 
@@ -21,7 +21,7 @@ export function StorageGuard({ children }: { children: ReactNode }): ReactNode {
     case 'failed':
       return (
         <Screen isCentered>
-          <Statement
+          <StatusHeader
             icon={statusIcons.warning}
             title="Couldn't open your data"
             message={storageErrorMessages[loadState.storageError]}
@@ -32,9 +32,9 @@ export function StorageGuard({ children }: { children: ReactNode }): ReactNode {
             onPress={() => void appStore.loadFromEngine()}
           />
           {loadState.storageError === 'corrupt' && (
-            <Group>
+            <ListGroup>
               <DeleteAllDataRow />
-            </Group>
+            </ListGroup>
           )}
         </Screen>
       );

@@ -49,14 +49,14 @@ test.each([
   ['background', 'background'],
   ['inactive', 'inactive'],
   ['unknown', 'inactive'],
-])('subscribeToAppActivity reports the state %s as %s', (status, expectedActivity) => {
+])('subscribeToAppState reports the state %s as %s', (status, expectedAppState) => {
   const listener = jest.fn();
-  system.subscribeToAppActivity(listener);
+  system.subscribeToAppState(listener);
   const [, handleChange] = AppState.addEventListener.mock.lastCall;
 
   handleChange(status);
 
-  expect(listener).toHaveBeenCalledWith(expectedActivity);
+  expect(listener).toHaveBeenCalledWith(expectedAppState);
 });
 
 describe('shareFile', () => {

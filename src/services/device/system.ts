@@ -6,7 +6,7 @@ import { File, Paths } from 'expo-file-system';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { authenticateAsync } from 'expo-local-authentication';
 import { AppState, Linking, Share } from 'react-native';
-import type { System } from '../Services';
+import type { SystemServices } from '../Services';
 
 const feedbackTypes = {
   success: NotificationFeedbackType.Success,
@@ -16,7 +16,7 @@ const feedbackTypes = {
 // NetInfo otherwise sends a request to a Google host every 60 s.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-export const system: System = {
+export const system: SystemServices = {
   appVersion: Constants.expoConfig?.version ?? 'unknown',
   createUuid: () => randomUUID(),
   openSettings: () => Linking.openSettings(),
@@ -43,7 +43,7 @@ export const system: System = {
   subscribeToNetwork: (listener) =>
     NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
 
-  subscribeToAppActivity(listener) {
+  subscribeToAppState(listener) {
     const subscription = AppState.addEventListener('change', (status) =>
       listener(status === 'active' || status === 'background' ? status : 'inactive'),
     );

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { AppText } from '../../ui/AppText';
-import { ButtonDisc } from '../../ui/ButtonDisc';
-import { Cell } from '../../ui/Cell';
-import { Group } from '../../ui/Group';
+import { ButtonIllustration } from '../../ui/ButtonIllustration';
 import { Icon } from '../../ui/Icon';
-import { AnnouncedStatement } from '../../ui/Statement';
+import { ListGroup } from '../../ui/ListGroup';
+import { ListRow } from '../../ui/ListRow';
+import { AnnouncedStatusHeader } from '../../ui/StatusHeader';
 import { useColors } from '../../ui/theme';
 import { progressMessages, type ProgressStep } from './pairingMessages';
 
@@ -15,7 +15,7 @@ const stages = [
   { step: 'verifying', label: 'Verifying' },
 ];
 
-export function ScanProgress({ step }: { step: ProgressStep }): ReactNode {
+export function PairingProgress({ step }: { step: ProgressStep }): ReactNode {
   const colors = useColors();
   const currentIndex = stages.findIndex((stage) => stage.step === step);
 
@@ -31,17 +31,24 @@ export function ScanProgress({ step }: { step: ProgressStep }): ReactNode {
 
   return (
     <>
-      <AnnouncedStatement illustration={<ButtonDisc size={144} />} {...progressMessages[step]} />
-      <Group>
+      <AnnouncedStatusHeader
+        illustration={<ButtonIllustration size={144} />}
+        {...progressMessages[step]}
+      />
+      <ListGroup>
         {stages.map(({ label }, index) => {
           const { description, accessory } = getStageState(index);
           return (
-            <Cell key={label} accessibilityLabel={`${label}, ${description}`} accessory={accessory}>
+            <ListRow
+              key={label}
+              accessibilityLabel={`${label}, ${description}`}
+              accessory={accessory}
+            >
               <AppText color={index > currentIndex ? 'secondaryText' : 'text'}>{label}</AppText>
-            </Cell>
+            </ListRow>
           );
         })}
-      </Group>
+      </ListGroup>
     </>
   );
 }

@@ -6,12 +6,12 @@ import {
   verifySetupCode,
   type Rejection,
   type SetupCode,
-  type Verdict,
+  type VerificationResult,
 } from '../../setup-code';
 import type { Scan } from './scanState';
 
 /** What the confirmation sheet shows for a scanned text. */
-export type Review =
+export type ScanVerification =
   | { outcome: 'accepted'; setupCode: SetupCode; button: ButtonConfiguration }
   | { outcome: 'needsButton'; setupCode: SetupCode; button?: undefined }
   | {
@@ -33,7 +33,7 @@ export async function verifyForButton(
   keychain: Keychain,
   text: string,
   { binding }: ButtonConfiguration,
-): Promise<Verdict | ReviewRejection> {
+): Promise<VerificationResult | ReviewRejection> {
   if (!binding) return verifySetupCode(text, new Date(), null);
   const signingKey = await keychain.getSecret(binding.signingKeyRef);
   if (signingKey === null) return missingKeyRejection;
@@ -41,11 +41,11 @@ export async function verifyForButton(
 }
 
 /** Picks the target button and verifies the code for it. Rejects if the keychain is unreadable. */
-export async function reviewScan(
+export async function verifyScan(
   keychain: Keychain,
   { text, buttonId }: Scan,
   buttons: ButtonConfiguration[],
-): Promise<Review> {
+): Promise<ScanVerification> {
   const parsed = parseSetupCode(text, new Date());
   if (!parsed.isAccepted) return { outcome: 'rejected', rejection: parsed };
   const { setupCode } = parsed;

@@ -5,7 +5,7 @@ import { Icon, type IconStyle } from './Icon';
 import { metrics } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 
-interface StatementProps {
+interface StatusHeaderProps {
   icon?: IconStyle;
   /** A drawing in place of `icon`. */
   illustration?: ReactNode;
@@ -16,13 +16,13 @@ interface StatementProps {
 }
 
 /** The centered picture and sentence that a screen leads with. */
-export function Statement({
+export function StatusHeader({
   icon,
   illustration,
   caption,
   title,
   message,
-}: StatementProps): ReactNode {
+}: StatusHeaderProps): ReactNode {
   return (
     <View style={styles.statement}>
       <View style={styles.illustration}>
@@ -45,10 +45,10 @@ export function Statement({
   );
 }
 
-/** A `Statement` that can change while its screen is open. VoiceOver announces each title. */
-export function AnnouncedStatement(props: StatementProps): ReactNode {
+/** A `StatusHeader` that can change while its screen is open. VoiceOver announces each title. */
+export function AnnouncedStatusHeader(props: StatusHeaderProps): ReactNode {
   useAnnouncement(props.title);
-  return <Statement {...props} />;
+  return <StatusHeader {...props} />;
 }
 
 const styles = StyleSheet.create({

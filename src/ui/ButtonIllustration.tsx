@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from './theme';
 
 /** The drawing of a button: a disc with a ring. */
-export function ButtonDisc({ size }: { size: number }): ReactNode {
+export function ButtonIllustration({ size }: { size: number }): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden style={[styles.circle, { width: size, backgroundColor: colors.accent }]}>

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { metrics, useColors } from './theme';
 
-export interface CellProps {
+export interface ListRowProps {
   /** Makes the cell one VoiceOver element. A cell with `onPress` is always one. */
   accessibilityLabel?: string;
   accessibilityHint?: string;
@@ -13,14 +13,14 @@ export interface CellProps {
   children: ReactNode;
 }
 
-/** One row of a `Group`, with a separator above it. */
-export function Cell({
+/** One row of a `ListGroup`, with a separator above it. */
+export function ListRow({
   accessibilityLabel,
   accessibilityHint,
   accessory,
   onPress,
   children,
-}: CellProps): ReactNode {
+}: ListRowProps): ReactNode {
   const colors = useColors();
   const content = (
     <>

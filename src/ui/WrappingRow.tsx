@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 /** Puts its children at both ends of a line, and stacks them when they do not fit. */
-export function Line({ children }: { children: ReactNode }): ReactNode {
+export function WrappingRow({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.line}>{children}</View>;
 }
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
-import { Group } from './Group';
 import { Icon, type IconStyle } from './Icon';
+import { ListGroup } from './ListGroup';
 import { metrics } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 
-export interface NoticeProps {
+export interface BannerProps {
   icon: IconStyle;
   title: string;
   message?: string;
@@ -15,10 +15,10 @@ export interface NoticeProps {
 }
 
 /** A banner or an inline result. VoiceOver announces its title when it appears or changes. */
-export function Notice({ icon, title, message, children }: NoticeProps): ReactNode {
+export function Banner({ icon, title, message, children }: BannerProps): ReactNode {
   useAnnouncement(title);
   return (
-    <Group>
+    <ListGroup>
       <View accessible role="alert" style={styles.notice}>
         <Icon {...icon} size={22} />
         <View style={styles.text}>
@@ -31,7 +31,7 @@ export function Notice({ icon, title, message, children }: NoticeProps): ReactNo
         </View>
       </View>
       {children}
-    </Group>
+    </ListGroup>
   );
 }
 

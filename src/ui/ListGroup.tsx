@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { metrics, useColors } from './theme';
 
-interface GroupProps {
-  /** A virtualized list draws one `Group` for each row, and rounds only the first and the last. */
+interface ListGroupProps {
+  /** A virtualized list draws one `ListGroup` for each row, and rounds only the first and the last. */
   isFirst?: boolean;
   isLast?: boolean;
   children: ReactNode;
 }
 
 /** The rounded background of an inset grouped list. */
-export function Group({ isFirst = true, isLast = true, children }: GroupProps): ReactNode {
+export function ListGroup({ isFirst = true, isLast = true, children }: ListGroupProps): ReactNode {
   const backgroundColor = useColors().group;
   return (
     <View
