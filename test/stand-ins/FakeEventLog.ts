@@ -28,6 +28,7 @@ export const emptyResult = {
   errorCode: null,
   error: null,
   redirectHost: null,
+  systemErrorCode: null,
 };
 
 export function isFinished(event: RelayEvent): boolean {
@@ -55,7 +56,9 @@ export class FakeEventLog {
       status: 'queued',
       attempts: 0,
       ...emptyResult,
+      waitHttpStatus: null,
       nextAttemptAt: null,
+      expiresAt: null,
       deliveredAt: null,
     };
     const body = JSON.stringify({
@@ -76,7 +79,11 @@ export class FakeEventLog {
     Object.assign(event, changes);
     // `deleteAllData` can remove an event while its request is in flight.
     if (!this.records.has(event.id)) return;
-    this.onEventsChanged({ changedEvents: [event], deletedEventIds: [] });
+    this.onEventsChanged({
+      changedEvents: [event],
+      deletedEventIds: [],
+      hasUnlistedChanges: false,
+    });
   }
 
   listEvents({
@@ -97,6 +104,6 @@ export class FakeEventLog {
     const finishedEvents = this.listEvents({ limit: Infinity }).filter(isFinished);
     const deletedEventIds = finishedEvents.map((event) => event.id);
     deletedEventIds.forEach((eventId) => this.records.delete(eventId));
-    this.onEventsChanged({ changedEvents: [], deletedEventIds });
+    this.onEventsChanged({ changedEvents: [], deletedEventIds, hasUnlistedChanges: false });
   }
 }

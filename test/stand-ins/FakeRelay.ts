@@ -116,6 +116,14 @@ export class FakeRelay implements RelayChannel {
         pendingCount: pendingEvents.length,
         waitReason: nextEvent?.errorCode ?? null,
         nextAttemptAt: null,
+        buttonProblem: null,
+        serverProblem: null,
+        hasDelivered: false,
+        hasExchangedSecrets: false,
+        expiresAt: null,
+        outstandingPressCount: 0,
+        resendablePressCount: 0,
+        latestFailure: null,
       };
     });
     return { bluetoothState: this.buttonManager.bluetoothState, storageError: null, buttons };
@@ -139,7 +147,7 @@ export class FakeRelay implements RelayChannel {
     const batteryPercent = this.getBatteryPercent(button);
     const record = this.eventLog.addEvent({ button, batteryPercent, type: 'test', testType });
     const responsePreview = await this.queue.sendEvent(record);
-    return { event: record.event, responsePreview };
+    return { event: record.event, responsePreview, message: null };
   }
 
   private getEvent(eventId: string): EventDetail | null {

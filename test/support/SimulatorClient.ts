@@ -21,6 +21,18 @@ export interface ShownNotification {
   body: string;
   eventId?: string;
   buttonId?: string;
+  sound: 'silent' | 'standard' | 'delivered';
+  isTimeSensitive: boolean;
+  /** False once the notification is removed or replaced. */
+  isVisible: boolean;
+}
+
+export interface SystemState {
+  isSuspended: boolean;
+  /** The total time that this process has run in the background. */
+  backgroundSeconds: number;
+  uploadCount: number;
+  isRefreshRequested: boolean;
 }
 
 /** The engine's interface, plus the `relay-harness` methods that simulate the hardware. */
@@ -54,6 +66,26 @@ export class SimulatorClient extends RelayClient {
   /** `relay-harness` only. Resolves to the monotonic time of the SDK callback, in milliseconds. */
   async simulateTimedPress(press: SimulatedPress): Promise<number> {
     return (await this.callMethod('simulateTimedPress', press)) as number;
+  }
+
+  /** `relay-harness` only. */
+  async simulateButtonDown(buttonId: string): Promise<void> {
+    await this.callMethod('simulateButtonDown', { buttonId });
+  }
+
+  /** `relay-harness` only. */
+  async setForeground(isForeground: boolean): Promise<void> {
+    await this.callMethod('setForeground', { isForeground });
+  }
+
+  /** `relay-harness` only. Resolves once the engine has the results of the due uploads. */
+  async performUploads(): Promise<void> {
+    await this.callMethod('performUploads');
+  }
+
+  /** `relay-harness` only. */
+  async getSystemState(): Promise<SystemState> {
+    return (await this.callMethod('getSystemState')) as SystemState;
   }
 
   async setBluetoothState(state: DeviceState['bluetoothState']): Promise<void> {
