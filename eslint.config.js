@@ -17,6 +17,23 @@ const importZones = [
   { target: ['src/app', 'src/features', 'src/store', 'src/ui'], from: 'src/services/device' },
 ];
 
+// The other features that each feature may import.
+const featureDependencies = {
+  home: ['provisioning', 'pairing', 'settings', 'buttons', 'events'],
+  provisioning: ['pairing', 'buttons', 'events'],
+  pairing: ['buttons', 'events'],
+  settings: ['buttons', 'events'],
+  buttons: ['events'],
+  events: [],
+};
+
+const featureZones = Object.entries(featureDependencies).map(([feature, dependencies]) => ({
+  target: `src/features/${feature}`,
+  from: 'src/features',
+  except: [feature, ...dependencies],
+  message: `featureDependencies.${feature} in eslint.config.js does not list that feature.`,
+}));
+
 const deviceLibraries = [
   '@react-native-community/netinfo',
   'expo-clipboard',
@@ -68,7 +85,10 @@ module.exports = defineConfig([
         'error',
         { considerDefaultExhaustiveForUnions: true },
       ],
-      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: __dirname, zones: [...importZones, ...featureZones] },
+      ],
     },
   },
   {
