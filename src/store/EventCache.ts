@@ -117,7 +117,7 @@ export class EventCache {
       minSequence: events[limit - 1]?.sequence ?? logStartSequence,
     };
     this.store.setRow('eventRanges', getFilterId(range.filter), range);
-    this.writeChanges({ changedEvents: events, deletedEventIds: [] });
+    this.writeChanges({ changedEvents: events, deletedEventIds: [], hasUnlistedChanges: false });
   }
 
   private writeChanges({ changedEvents, deletedEventIds }: EventChanges): void {

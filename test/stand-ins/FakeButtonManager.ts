@@ -3,7 +3,10 @@ import type { SimulatedButton } from '../support/SimulatorClient';
 
 type BluetoothState = DeviceState['bluetoothState'];
 type HeldButton = SimulatedButton & { scannerErrorCode?: number };
-type HardwareState = Omit<ButtonState, 'id' | 'pendingCount' | 'waitReason' | 'nextAttemptAt'>;
+type HardwareState = Pick<
+  ButtonState,
+  'connectionState' | 'isPairingLost' | 'batteryPercent' | 'isBatteryLow' | 'lastSeenAt'
+>;
 
 interface PairedButton {
   batteryVoltage: number;

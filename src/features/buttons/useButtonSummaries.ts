@@ -17,6 +17,14 @@ const initialButtonState: Omit<ButtonState, 'id'> = {
   pendingCount: 0,
   waitReason: null,
   nextAttemptAt: null,
+  expiresAt: null,
+  buttonProblem: null,
+  serverProblem: null,
+  hasDelivered: false,
+  hasExchangedSecrets: false,
+  outstandingPressCount: 0,
+  resendablePressCount: 0,
+  latestFailure: null,
 };
 
 async function listIdsWithMissingSecrets(

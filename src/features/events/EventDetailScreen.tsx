@@ -78,7 +78,7 @@ function EventSections({ event, request, attempts }: EventDetail): ReactNode {
         )}
       </ListGroup>
       <AttemptsSection attempts={attempts} />
-      <RequestSection {...request} />
+      {request && <RequestSection {...request} />}
     </>
   );
 }

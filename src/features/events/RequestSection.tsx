@@ -3,7 +3,11 @@ import type { EventDetail } from '../../../modules/relay';
 import { Section } from '../../ui/Section';
 import { TextRow } from '../../ui/rows';
 
-export function RequestSection({ host, headers, body }: EventDetail['request']): ReactNode {
+export function RequestSection({
+  host,
+  headers,
+  body,
+}: NonNullable<EventDetail['request']>): ReactNode {
   const requestLine = host === null ? 'POST' : `POST https://${host}/…`;
   const headerLines = Object.entries(headers).map(([name, value]) => `${name}: ${value}`);
   const footer =

@@ -36,6 +36,19 @@ const explanations: Record<DeliveryErrorCode, Explanation> = {
       'Sign in to this Wi-Fi network, or try another. If it keeps failing, tell your provider.',
     waitAdvice: 'If this Wi-Fi network needs a sign-in, open Safari. Button Relay keeps trying.',
   },
+  localNetworkDenied: {
+    cause: "Button Relay isn't allowed to use the local network.",
+    advice: 'Turn on Local Network in Settings.',
+  },
+  certificateRejected: {
+    cause: "The server's certificate has expired or isn't trusted.",
+    advice: 'Tell your provider.',
+  },
+  aborted: { cause: 'Sending was interrupted.', advice: 'Try again.' },
+  cancelled: {
+    cause: 'It was cancelled when its button was unbound or unpaired.',
+    advice: 'Resend it if it still matters.',
+  },
   connectTimeout: { cause: "The server couldn't be reached.", advice: connectionAdvice },
   keychainLocked: {
     cause: "The setup code couldn't be read.",

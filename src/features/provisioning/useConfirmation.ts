@@ -6,7 +6,7 @@ import { useAppStore } from '../../store/AppStoreProvider';
 import { useButtons, useSettings } from '../../store/selectors';
 import { openFromHome } from '../../ui/navigation';
 import { saveFailureTitle, useAction } from '../../ui/useAction';
-import { isFirstSetupBannerShownAtom } from '../buttons/FirstSetupBanner';
+import { confirmedSetupAtom } from '../buttons/setupState';
 import { bindButton } from './actions';
 import type { Scan } from './scanState';
 import { verifyScan, type ScanVerification } from './scanVerification';
@@ -25,7 +25,7 @@ export function useConfirmation(scan: Scan): Confirmation {
   const appStore = useAppStore();
   const buttons = useButtons();
   const { firstRunDone } = useSettings();
-  const setIsFirstSetupBannerShown = useSetAtom(isFirstSetupBannerShownAtom);
+  const setConfirmedSetup = useSetAtom(confirmedSetupAtom);
 
   const currentReview = useAsyncValue(
     useCallback(() => verifyScan(keychain, scan, buttons), [keychain, scan, buttons]),
@@ -50,11 +50,9 @@ export function useConfirmation(scan: Scan): Confirmation {
       currentReview.reloadValue();
       throw error;
     }
+    setConfirmedSetup({ buttonId, isFirstSetup: !firstRunDone, shouldSendTest: false });
     openFromHome(`/buttons/${buttonId}`);
-    if (!firstRunDone) {
-      setIsFirstSetupBannerShown(true);
-      void notifications.requestPermission();
-    }
+    if (!firstRunDone) void notifications.requestPermission();
   });
 
   return {
