@@ -7,6 +7,31 @@ const maxHostnameLength = 254;
 const hostnamePattern = /^(\[[\da-f:]+\]|[\w-]+(\.[\w-]+)*\.?)$/;
 // What WHATWG URL leaves in a path or query although RFC 3986 forbids it, such as `|` or a lone `%`.
 const unencodedCharacterPattern = /[^\w.~!$&'()*+,;=:@/?%-]|%(?![\da-f]{2})/gi;
+// The `path-absolute` rule of RFC 3986.
+const absolutePathPattern = /^\/(?!\/)([\w.~!$&'()*+,;=:@/-]|%[\da-f]{2})*$/i;
+
+function isValidHostname(hostname: string): boolean {
+  return hostname.length <= maxHostnameLength && hostnamePattern.test(hostname);
+}
+
+/** Returns whether `text` is a URL path that cannot change the origin it is appended to. */
+export function isAbsolutePath(text: string): boolean {
+  return absolutePathPattern.test(text);
+}
+
+/**
+ * Returns `text` in lower-case punycode; undefined unless it is a bare host name. The required dot
+ * keeps a quoted boolean, such as "false", from passing as a host.
+ */
+export function normalizeHostname(text: string): string | undefined {
+  if (!text.includes('.') || /[\s/\\:@?#]/.test(text)) return undefined;
+  try {
+    const { hostname } = new URL(`https://${text}`);
+    return isValidHostname(hostname) ? hostname : undefined;
+  } catch {
+    return undefined;
+  }
+}
 
 function parseUrl(text: string): URL {
   try {
@@ -34,7 +59,7 @@ export function normalizeEndpointUrl(text: string): { host: string; url: string 
   if (username !== '' || password !== '') {
     throw new SetupCodeError('invalid_url', 'url must not have a user name or password');
   }
-  if (hostname.length > maxHostnameLength || !hostnamePattern.test(hostname)) {
+  if (!isValidHostname(hostname)) {
     throw new SetupCodeError(
       'invalid_url',
       'url must have a DNS name or an IP address as its host',

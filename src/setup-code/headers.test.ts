@@ -17,13 +17,13 @@ function createHeaders(headerCount) {
 
 describe('headers', () => {
   test('is empty by default', () => {
-    expect(verifyFields({}).setupCode.headers).toEqual({});
+    expect(verifyFields({}).setupCode.secrets.headers).toEqual({});
   });
 
   test('is accepted with 16 entries', () => {
     const headers = createHeaders(16);
 
-    expect(verifyFields({ headers }).setupCode.headers).toEqual(headers);
+    expect(verifyFields({ headers }).setupCode.secrets.headers).toEqual(headers);
   });
 
   test('is malformed with 17 entries', () => {

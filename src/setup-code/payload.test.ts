@@ -5,7 +5,7 @@ function verifyText(text) {
   return verifySetupCode(text, issueTime, null);
 }
 
-function createMalformedVerdict(detail) {
+function createMalformedResult(detail) {
   return { isAccepted: false, reason: 'malformed', detail };
 }
 
@@ -16,19 +16,19 @@ describe('the scanned text', () => {
 
   test('is malformed at 8,193 characters', () => {
     expect(verifyText(createSetupCodeText().padEnd(8193))).toEqual(
-      createMalformedVerdict('text has 8193 characters; expected at most 8192'),
+      createMalformedResult('text has 8193 characters; expected at most 8192'),
     );
   });
 
   test.each(['', 'WIFI:S:Cafe;P:secret;;', '{"v":1,', '{"v":1}{"v":1}'])(
     'is malformed if it is %j, which is not JSON',
     (text) => {
-      expect(verifyText(text)).toEqual(createMalformedVerdict('text is not valid JSON'));
+      expect(verifyText(text)).toEqual(createMalformedResult('text is not valid JSON'));
     },
   );
 
   test.each(['null', '[]', '1', '"text"'])('is malformed if it is %s, not an object', (text) => {
-    expect(verifyText(text)).toEqual(createMalformedVerdict('text is not a JSON object'));
+    expect(verifyText(text)).toEqual(createMalformedResult('text is not a JSON object'));
   });
 
   test.each([
@@ -44,7 +44,7 @@ describe('the scanned text', () => {
   test.each(['"\\ud800"', '1e999'])('is malformed with %s, which has no canonical form', (json) => {
     const text = createSetupCodeText().replace('{', `{"note":${json},`);
 
-    expect(verifyText(text)).toEqual(createMalformedVerdict(expect.stringContaining('RFC 8785')));
+    expect(verifyText(text)).toEqual(createMalformedResult(expect.stringContaining('RFC 8785')));
   });
 
   test('gets a verdict with 3,900 nested arrays in an unknown field', () => {
@@ -57,7 +57,7 @@ describe('the scanned text', () => {
 
 describe('v', () => {
   test.each([undefined, null, '1', 1.5, true])('is malformed as %j', (v) => {
-    expect(verifyFields({ v })).toEqual(createMalformedVerdict('v must be an integer'));
+    expect(verifyFields({ v })).toEqual(createMalformedResult('v must be an integer'));
   });
 
   test.each([0, 2, -1])('is unsupported as %j', (v) => {
@@ -71,7 +71,7 @@ describe('a required field', () => {
     (name) => {
       const text = JSON.stringify({ ...JSON.parse(createSetupCodeText()), [name]: undefined });
 
-      expect(verifyText(text)).toEqual(createMalformedVerdict(`${name} is missing`));
+      expect(verifyText(text)).toEqual(createMalformedResult(`${name} is missing`));
     },
   );
 
@@ -79,16 +79,14 @@ describe('a required field', () => {
     test.each(['', null, 7, {}])('is malformed as %j', (value) => {
       const text = JSON.stringify({ ...JSON.parse(createSetupCodeText()), [name]: value });
 
-      expect(verifyText(text)).toEqual(
-        createMalformedVerdict(`${name} must be a non-empty string`),
-      );
+      expect(verifyText(text)).toEqual(createMalformedResult(`${name} must be a non-empty string`));
     });
   });
 
   describe.each(['ver', 'iat'])('%s', (name) => {
     test.each(['1', null, 1.5, 2 ** 53])('is malformed as %j', (value) => {
       expect(verifyFields({ [name]: value })).toEqual(
-        createMalformedVerdict(`${name} must be an integer`),
+        createMalformedResult(`${name} must be an integer`),
       );
     });
   });
@@ -111,7 +109,7 @@ describe('ev', () => {
     'is malformed as %j',
     (ev) => {
       expect(verifyFields({ ev })).toEqual(
-        createMalformedVerdict('ev must list one or more of single, double, hold'),
+        createMalformedResult('ev must list one or more of single, double, hold'),
       );
     },
   );
@@ -130,7 +128,7 @@ describe('tok', () => {
 
   test.each(['abc\n', 'a\tb', 'a\x7f', 'é', null, 1234])('is malformed as %j', (tok) => {
     expect(verifyFields({ tok })).toEqual(
-      createMalformedVerdict('tok must be a string of printable ASCII'),
+      createMalformedResult('tok must be a string of printable ASCII'),
     );
   });
 });
@@ -142,7 +140,7 @@ describe('ttl_seconds', () => {
 
   test.each([4, 86_401, 30.5, '30', null])('is malformed as %j', (seconds) => {
     expect(verifyFields({ ttl_seconds: seconds })).toEqual(
-      createMalformedVerdict('ttl_seconds must be an integer from 5 to 86400'),
+      createMalformedResult('ttl_seconds must be an integer from 5 to 86400'),
     );
   });
 });
@@ -152,9 +150,90 @@ describe('accept_redirect', () => {
     expect(verifyFields({ accept_redirect: value }).setupCode.acceptRedirect).toBe(value);
   });
 
-  test.each(['true', 1, null])('is malformed as %j', (value) => {
+  test.each([
+    ['Script.GoogleUserContent.com', 'script.googleusercontent.com'],
+    ['bücher.example', 'xn--bcher-kva.example'],
+  ])('normalizes the host %s to %s', (host, expectedHost) => {
+    expect(verifyFields({ accept_redirect: host }).setupCode.acceptRedirect).toBe(expectedHost);
+  });
+
+  test.each([
+    'true',
+    '',
+    1,
+    null,
+    'https://a.example',
+    'a.example/',
+    'a.example:8443',
+    'user@a.example',
+    '*.a.example',
+    'a..example',
+  ])('is malformed as %j', (value) => {
     expect(verifyFields({ accept_redirect: value })).toEqual(
-      createMalformedVerdict('accept_redirect must be true or false'),
+      createMalformedResult(
+        'accept_redirect must be true, false or a host name such as example.com',
+      ),
+    );
+  });
+});
+
+describe('button_name', () => {
+  test('is accepted at 40 emoji', () => {
+    const name = '👩‍🚒'.repeat(40);
+
+    expect(verifyFields({ button_name: name }).setupCode.buttonName).toBe(name);
+  });
+
+  test('has its whitespace normalized', () => {
+    expect(verifyFields({ button_name: ' Van\n 12 ' }).setupCode.buttonName).toBe('Van 12');
+  });
+
+  test.each(['', ' ', '\u3164', 'x'.repeat(41), 12, null])('is malformed as %j', (name) => {
+    expect(verifyFields({ button_name: name })).toEqual(
+      createMalformedResult('button_name must have 1 to 40 characters'),
+    );
+  });
+});
+
+describe.each([
+  ['send_test_on_confirm', 'sendTestOnConfirm'],
+  ['retry_until_expiry', 'retryUntilExpiry'],
+])('%s', (fieldName, propertyName) => {
+  test.each([true, false])('is accepted as %j', (value) => {
+    expect(verifyFields({ [fieldName]: value }).setupCode[propertyName]).toBe(value);
+  });
+
+  test.each(['true', 1, null])('is malformed as %j', (value) => {
+    expect(verifyFields({ [fieldName]: value })).toEqual(
+      createMalformedResult(`${fieldName} must be true or false`),
+    );
+  });
+});
+
+describe('preconnect_path', () => {
+  test.each(['/', '/healthz', '/a/b%20c/'])('is accepted as %j', (path) => {
+    expect(verifyFields({ preconnect_path: path }).setupCode.preconnectPath).toBe(path);
+  });
+
+  test.each([
+    '',
+    'healthz',
+    '.b.example/',
+    '@b.example/',
+    '//b.example',
+    '/\\b.example',
+    '/a?b',
+    '/a#b',
+    '/a b',
+    '/a\n',
+    '/100%',
+    '/é',
+    true,
+  ])('is malformed as %j', (path) => {
+    expect(verifyFields({ preconnect_path: path })).toEqual(
+      createMalformedResult(
+        'preconnect_path must be a URL path that starts with a single /, with no query',
+      ),
     );
   });
 });
@@ -172,17 +251,17 @@ describe('send_single_on_release', () => {
 
   test('is malformed as true when ev holds double', () => {
     expect(verifyFields({ send_single_on_release: true })).toEqual(
-      createMalformedVerdict('send_single_on_release must not be true while ev holds double'),
+      createMalformedResult('send_single_on_release must not be true while ev holds double'),
     );
   });
 
   test('is malformed as a string', () => {
     expect(verifyFields({ send_single_on_release: 'true', ev: ['single'] })).toEqual(
-      createMalformedVerdict('send_single_on_release must be true or false'),
+      createMalformedResult('send_single_on_release must be true or false'),
     );
   });
 });
 
-test('an unknown field does not change the verdict', () => {
+test('an unknown field does not change the result', () => {
   expect(verifyFields({ note: { depot: 4 } })).toEqual(verifyFields({}));
 });

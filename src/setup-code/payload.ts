@@ -2,6 +2,8 @@ import * as z from 'zod/mini';
 import { pressTypes } from '../../modules/relay';
 import { SetupCodeError } from './SetupCodeError';
 import { findTemplateError } from './bodyTemplate';
+import { findButtonNameError, maxButtonNameLength, normalizeButtonName } from './buttonName';
+import { isAbsolutePath, normalizeHostname } from './endpointUrl';
 import { findHeadersError, findTokenHeaderNameError, isPrintableAscii } from './headers';
 import { getCanonicalJson } from './signature';
 import type { JsonObject } from './types';
@@ -27,6 +29,9 @@ const integer = z.int('must be an integer');
 const optionalBoolean = z.optional(z.boolean('must be true or false'));
 const jsonObject = z.custom<JsonObject>(isJsonObject, 'must be a JSON object');
 const eventsRule = `must list one or more of ${pressTypes.join(', ')}`;
+const buttonNameRule = `must have 1 to ${maxButtonNameLength} characters`;
+const redirectRule = 'must be true, false or a host name such as example.com';
+const preconnectRule = 'must be a URL path that starts with a single /, with no query';
 
 const payloadSchema = z
   .object({
@@ -42,11 +47,27 @@ const payloadSchema = z
     token_header_name: z.optional(requiredString.check(createCheck(findTokenHeaderNameError))),
     headers: z.optional(jsonObject.check(createCheck(findHeadersError))),
     body_template: z.optional(jsonObject.check(createCheck(findTemplateError))),
-    accept_redirect: optionalBoolean,
+    accept_redirect: z.optional(
+      z.pipe(
+        z.transform((value) => (typeof value === 'string' ? normalizeHostname(value) : value)),
+        z.union([z.boolean(), z.string()], redirectRule),
+      ),
+    ),
     ttl_seconds: z.optional(
       z.int('must be an integer from 5 to 86400').check(z.gte(5), z.lte(86_400)),
     ),
     send_single_on_release: optionalBoolean,
+    button_name: z.optional(
+      z.string(buttonNameRule).check(
+        z.overwrite(normalizeButtonName),
+        z.refine((name) => findButtonNameError(name) === undefined, buttonNameRule),
+      ),
+    ),
+    send_test_on_confirm: optionalBoolean,
+    retry_until_expiry: optionalBoolean,
+    preconnect_path: z.optional(
+      z.string(preconnectRule).check(z.refine(isAbsolutePath, preconnectRule)),
+    ),
   })
   .check(
     z.refine((payload) => !(payload.send_single_on_release && payload.ev.includes('double')), {

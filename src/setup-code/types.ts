@@ -4,13 +4,16 @@ export type JsonObject = Record<string, unknown>;
 
 type BindingFields = Omit<
   Binding,
-  'id' | 'urlRef' | 'tokenRef' | 'signingKeyRef' | 'createdAt' | 'updatedAt'
+  'id' | 'urlRef' | 'tokenRef' | 'signingKeyRef' | 'headersRef' | 'createdAt' | 'updatedAt'
 >;
 
-/** Every field but `targetSerial` and `secrets` is the `Binding` field of the same name. */
+/** The fields that a `Binding` stores, and those that only setup uses. */
 export interface SetupCode extends BindingFields {
   /** The serial of the only button that may use this code, in upper case; null for any button. */
   targetSerial: string | null;
+  /** The default name of a button that is paired for this code. */
+  buttonName?: string;
+  sendTestOnConfirm?: boolean;
   /** These belong in the keychain and nowhere else. */
   secrets: {
     /** Strict RFC 3986, with no fragment. Its authority is `host`. */
@@ -18,6 +21,7 @@ export interface SetupCode extends BindingFields {
     token: string | null;
     /** The key that must sign the next code for this binding. */
     signingKey: string;
+    headers: Record<string, string>;
   };
 }
 

@@ -21,9 +21,8 @@ describe('a new binding', () => {
       host: 'hooks.fleet.example',
       bindingVersion: 1,
       eventsEnabled: { single: true, double: true, hold: true },
-      headers: {},
       targetSerial: null,
-      secrets: { url, token: tok, signingKey: k },
+      secrets: { url, token: tok, signingKey: k, headers: {} },
     });
   });
 

@@ -64,15 +64,23 @@ function createSetupCode(payload: Payload, now: Date): SetupCode {
       double: payload.ev.includes('double'),
       hold: payload.ev.includes('hold'),
     },
-    headers: (payload.headers ?? {}) as Record<string, string>,
     // The engine denies background uploads to a binding with `tokenHeaderName`, token or not.
     tokenHeaderName: payload.tok ? payload.token_header_name : undefined,
     bodyTemplate: payload.body_template,
     acceptRedirect: payload.accept_redirect,
     ttlSeconds: payload.ttl_seconds,
     sendSingleOnRelease: payload.send_single_on_release,
+    retryUntilExpiry: payload.retry_until_expiry,
+    preconnectPath: payload.preconnect_path,
+    buttonName: payload.button_name,
+    sendTestOnConfirm: payload.send_test_on_confirm,
     targetSerial: serial === 'ANY' ? null : serial,
-    secrets: { url, token: payload.tok || null, signingKey: payload.k },
+    secrets: {
+      url,
+      token: payload.tok || null,
+      signingKey: payload.k,
+      headers: (payload.headers ?? {}) as Record<string, string>,
+    },
   };
 }
 

@@ -11,7 +11,7 @@ export function formatSummary(setupCode: SetupCode): string {
     Button: setupCode.targetSerial ? JSON.stringify(setupCode.targetSerial) : 'any',
     Events: events.map(([event]) => event).join(', '),
     Token: secrets.token ? `sent in ${tokenHeaderName}` : 'none',
-    Headers: Object.keys(setupCode.headers).join(', '),
+    Headers: Object.keys(setupCode.secrets.headers).join(', '),
     Body: JSON.stringify(setupCode.bodyTemplate),
     Redirect: setupCode.acceptRedirect && '302 and 303 count as delivered',
     Expiry: setupCode.ttlSeconds && `${setupCode.ttlSeconds} s`,

@@ -10,7 +10,7 @@ import { eventTypeLabels } from '../events/eventLabels';
 function describeOptionalFields(binding: Binding | SetupCode): string[] {
   const { ttlSeconds, sendSingleOnRelease, bodyTemplate, acceptRedirect, tokenHeaderName } =
     binding;
-  const headerNames = Object.keys(binding.headers);
+  const headerNames = 'secrets' in binding ? Object.keys(binding.secrets.headers) : [];
   return [
     ttlSeconds &&
       `A press that can't be sent within ${formatDuration(ttlSeconds)} fails, instead of arriving late.`,

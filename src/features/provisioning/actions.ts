@@ -20,7 +20,13 @@ export function bindButton(
       throw new Error(`The setup code's bind does not match the serial of buttonId "${buttonId}"`);
     }
 
-    const { secrets, targetSerial: _targetSerial, ...bindingFields } = verdict.setupCode;
+    const {
+      secrets,
+      targetSerial: _targetSerial,
+      buttonName: _buttonName,
+      sendTestOnConfirm: _sendTestOnConfirm,
+      ...bindingFields
+    } = verdict.setupCode;
     const now = new Date().toISOString();
     const binding: Binding = {
       ...bindingFields,
