@@ -37,7 +37,6 @@ const featureZones = Object.entries(featureDependencies).map(([feature, dependen
 const deviceLibraries = [
   '@react-native-community/netinfo',
   'expo-clipboard',
-  'expo-crypto',
   'expo-file-system',
   'expo-haptics',
   'expo-image-picker',
@@ -50,7 +49,7 @@ const deviceLibraries = [
 
 const deviceImports = [
   ...deviceLibraries.map((name) => ({ name })),
-  { name: 'expo', importNames: ['requireNativeModule'] },
+  { name: 'expo', importNames: ['requireNativeModule', 'uuid'] },
   {
     name: 'react-native',
     importNames: ['ActionSheetIOS', 'Alert', 'AppState', 'Linking', 'Share'],

@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
+import { uuid } from 'expo';
 import { getStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
-import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { authenticateAsync } from 'expo-local-authentication';
@@ -18,7 +18,7 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const system: SystemServices = {
   appVersion: Constants.expoConfig?.version ?? 'unknown',
-  createUuid: () => randomUUID(),
+  createUuid: () => uuid.v4(),
   openSettings: () => Linking.openSettings(),
   readClipboard: () => getStringAsync(),
   playHaptic: (feedback) => void notificationAsync(feedbackTypes[feedback]),
