@@ -10,6 +10,7 @@ export interface CodeOptions {
   token?: string;
   providerId?: string;
   serial?: string;
+  buttonName?: string;
   signingKey?: string;
   rotateKey?: boolean;
   bindingVersion?: number;
@@ -20,8 +21,12 @@ export interface CodeOptions {
   header?: Record<string, string>;
   bodyTemplate?: unknown;
   acceptRedirect?: boolean;
+  acceptRedirectHost?: string;
   ttlSeconds?: number;
   sendSingleOnRelease?: boolean;
+  sendTestOnConfirm?: boolean;
+  retryUntilExpiry?: boolean;
+  preconnectPath?: string;
   /** Names of the previous code's fields to leave out. */
   omit?: string[];
 }
@@ -52,9 +57,13 @@ export function buildFields(
     token_header_name: options.tokenHeaderName,
     headers: options.header,
     body_template: options.bodyTemplate,
-    accept_redirect: options.acceptRedirect,
+    accept_redirect: options.acceptRedirectHost ?? options.acceptRedirect,
     ttl_seconds: options.ttlSeconds,
     send_single_on_release: options.sendSingleOnRelease,
+    button_name: options.buttonName,
+    send_test_on_confirm: options.sendTestOnConfirm,
+    retry_until_expiry: options.retryUntilExpiry,
+    preconnect_path: options.preconnectPath,
   };
   return Object.fromEntries([
     ...Object.entries(defaultFields),

@@ -28,7 +28,8 @@ test('the options set every field', () => {
     ...['--token', '0012', '--token-header-name', 'X-Key'],
     ...['--header', 'X-Depot: 4', '--header', 'X-Link:https://a.example'],
     ...['--body-template', '{"text":"{{event}}"}', '--ttl-seconds', '30'],
-    ...['--accept-redirect', '--send-single-on-release'],
+    ...['--accept-redirect', '--send-single-on-release', '--button-name', 'Van 1'],
+    ...['--send-test-on-confirm', '--retry-until-expiry', '--preconnect-path', '/health'],
   ]);
 
   expect(fixture.readJson('van.json')).toEqual({
@@ -47,8 +48,29 @@ test('the options set every field', () => {
     accept_redirect: true,
     ttl_seconds: 30,
     send_single_on_release: true,
+    button_name: 'Van 1',
+    send_test_on_confirm: true,
+    retry_until_expiry: true,
+    preconnect_path: '/health',
     sig: expect.any(String),
   });
+});
+
+test('--accept-redirect-host sets accept_redirect to the host', () => {
+  runCreate(['--accept-redirect-host', 'done.example']);
+
+  expect(fixture.readJson('van.json').accept_redirect).toBe('done.example');
+});
+
+test.each([
+  ['a valid header', ['--header', 'X-Key: secret-1']],
+  ['a header without a colon', ['--header', 'X-Key=secret-1']],
+  ['a repeated header', ['--header', 'X-Key: secret-1', '--header', 'X-Key: secret-2']],
+  ['an unquoted header', ['--header', 'X-Key:', 'secret-1']],
+])('the value of %s is not printed', (_, extraArguments) => {
+  const { stdout, stderr } = runCreate(extraArguments);
+
+  expect(stdout + stderr).not.toContain('secret-');
 });
 
 test('--svg writes a symbol on a white background, so that it scans on a dark page', () => {
@@ -103,8 +125,9 @@ test.each([
   [['--token-stdin'], 'the token is empty'],
   [['--rotate-key'], '--rotate-key and --omit need --previous'],
   [['--ttl-seconds', '30s'], 'Expected a non-negative integer'],
-  [['--header', 'X-Depot=4'], 'Expected "Name: value"'],
-  [['--header', 'X-Depot: 4', '--header', 'X-Depot: 5'], 'X-Depot is already set'],
+  [['--header', 'X-Depot=4'], '--header must have the form "Name: value"'],
+  [['--header', 'X-Depot: 4', '--header', 'X-Depot: 5'], '--header sets X-Depot twice'],
+  [['--accept-redirect', '--accept-redirect-host', 'a.example'], 'cannot be used with'],
   [['--body-template', '{text}'], "option '--body-template <json>' argument '{text}' is invalid"],
 ])('%j is an error that writes nothing', (extraArguments, expectedMessage) => {
   const result = runCreate(extraArguments);

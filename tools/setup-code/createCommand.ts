@@ -36,6 +36,7 @@ export const createCommand = addDeliveryOptions(
       'bind: the only button that may use the code (default: any)',
       trimText,
     )
+    .option('--button-name <name>', 'the default name of a button that is paired for the code')
     .option('--signing-key <key>', 'k (default: 256 random bits, or the previous k)')
     .option('--binding-version <number>', 'ver (default: 1, or the previous ver + 1)', parseInteger)
     .option('--issued-at <seconds>', 'iat, in Unix time (default: now)', parseInteger)

@@ -15,11 +15,12 @@ function collectEvents(text: string, events: string[] = []): string[] {
   return [...new Set([...events, ...(text.toLowerCase().match(/[^\s,;]+/g) ?? [])])];
 }
 
+/** Throws no `InvalidArgumentError`, for which commander would print the secret `text`. */
 function collectHeader(text: string, headers: Record<string, string> = {}): Record<string, string> {
   const colonIndex = text.indexOf(':');
-  if (colonIndex < 1) throw new InvalidArgumentError('Expected "Name: value".');
+  if (colonIndex < 1) throw new Error('--header must have the form "Name: value"');
   const name = text.slice(0, colonIndex).trim();
-  if (Object.hasOwn(headers, name)) throw new InvalidArgumentError(`${name} is already set.`);
+  if (Object.hasOwn(headers, name)) throw new Error(`--header sets ${name} twice`);
   return { ...headers, [name]: text.slice(colonIndex + 1).trim() };
 }
 
@@ -43,9 +44,24 @@ export function addDeliveryOptions(command: Command): Command {
     )
     .option('--events <list>', 'ev: presses to send (default: single,double,hold)', collectEvents)
     .option('--token-header-name <name>', 'send the token verbatim in this header, not as Bearer')
-    .option('--header <name:value>', 'extra header, not for secrets; repeatable', collectHeader)
+    .option('--header <name:value>', 'extra header, kept as a secret; repeatable', collectHeader)
     .option('--body-template <json>', 'request body, such as \'{"text":"{{event}}"}\'', parseJson)
     .option('--accept-redirect', 'count a 302 or 303 as delivered')
+    .addOption(
+      new Option(
+        '--accept-redirect-host <host>',
+        'count only a 302 or 303 to this host as delivered',
+      )
+        .argParser(trimText)
+        .conflicts('acceptRedirect'),
+    )
     .option('--ttl-seconds <seconds>', 'expire an unsent press after 5 to 86400 s', parseInteger)
-    .option('--send-single-on-release', 'send a single press on release; turns double off');
+    .option('--send-single-on-release', 'send a single press on release; turns double off')
+    .option('--send-test-on-confirm', 'send a test when the user confirms the code')
+    .option('--retry-until-expiry', 'keep retrying while the endpoint is down or answers 404')
+    .option(
+      '--preconnect-path <path>',
+      'send HEAD for this path when the button goes down, to open the connection early',
+      trimText,
+    );
 }

@@ -38,7 +38,8 @@ export const presets: Record<PresetName, Preset> = {
   },
   'apps-script': {
     urlPattern: /^https:\/\/script\.google\.com\//i,
-    fields: { accept_redirect: true },
+    // A script that ran redirects to this host; one that is not public, to a sign-in page.
+    fields: { accept_redirect: 'script.googleusercontent.com' },
   },
   none: { fields: {} },
 };

@@ -40,6 +40,16 @@ test('a wrong signature shows the canonical JSON, also after a byte order mark',
   expect(stdout).toContain(getCanonicalJson(defaultSetupCodeFields));
 });
 
+test('the canonical JSON holds no header value', () => {
+  const { stdout } = runVerify(createSetupCodeText({ headers: { 'X-Key': 'a' } }, 'other-key'));
+
+  expect(stdout).toContain('"headers":{"X-Key":"[redacted]"}');
+});
+
+test('a code inside a greeting is accepted', () => {
+  expect(runVerify(`Hello,\n${createSetupCodeText()}\nRegards`).status).toBe(0);
+});
+
 test('--json prints only the verdict', () => {
   expect(runVerify(createSetupCodeText(), ['--json'])).toMatchObject({
     status: 0,

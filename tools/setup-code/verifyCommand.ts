@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { Command } from 'commander';
 import {
+  extractSetupCode,
   getCanonicalJson,
   verifySetupCode,
   type JsonObject,
@@ -16,35 +17,43 @@ interface VerifyOptions {
 
 export const verifyCommand = new Command('verify')
   .description('check a setup code as the app does; exit with 1 if it is rejected')
-  .argument('<file>', 'the JSON text of the code')
+  .argument('<file>', 'the text of the code, also as pasted from a message')
   .option('--previous <file>', "check a rebind: the code that made the button's current binding")
   .option('--json', 'print only {"verdict": "accepted"}, or the rejection reason as the verdict')
   .action(verifyCode);
 
 function verifyCode(filePath: string, options: VerifyOptions): void {
   const now = new Date();
-  const text = readFileSync(filePath, 'utf8');
+  const text = extractSetupCode(readFileSync(filePath, 'utf8'));
   const currentBinding =
     options.previous === undefined ? null : readPreviousCode(options.previous, now).binding;
-  const verdict = verifySetupCode(text, now, currentBinding);
+  const result = verifySetupCode(text, now, currentBinding);
 
-  console.log(options.json ? formatVerdictJson(verdict) : explainVerdict(verdict, text));
-  if (!verdict.isAccepted) process.exitCode = 1;
+  console.log(options.json ? formatResultJson(result) : formatResultText(result, text));
+  if (!result.isAccepted) process.exitCode = 1;
 }
 
-function formatVerdictJson(verdict: VerificationResult): string {
-  return `{"verdict": "${verdict.isAccepted ? 'accepted' : verdict.reason}"}`;
+function formatResultJson(result: VerificationResult): string {
+  return `{"verdict": "${result.isAccepted ? 'accepted' : result.reason}"}`;
 }
 
-function explainVerdict(verdict: VerificationResult, text: string): string {
-  if (verdict.isAccepted) return `Accepted\n\n${formatSummary(verdict.setupCode)}`;
-  const explanation = `Rejected (${verdict.reason}): ${verdict.detail}`;
-  if (verdict.reason !== 'invalid_signature') return explanation;
+function formatResultText(result: VerificationResult, text: string): string {
+  if (result.isAccepted) return `Accepted\n\n${formatSummary(result.setupCode)}`;
+  const rejection = `Rejected (${result.reason}): ${result.detail}`;
+  if (result.reason !== 'invalid_signature') return rejection;
   return [
-    explanation,
+    rejection,
     'A code that rotates k verifies only with --previous set to the code before it.',
     '',
     'Canonical JSON, which holds the secrets:',
-    getCanonicalJson(JSON.parse(text.trim()) as JsonObject),
+    getCanonicalJson(redactHeaderValues(text)),
   ].join('\n');
+}
+
+/** Unlike `tok` and `k`, a header value such as a gateway's secret is shared by a whole fleet. */
+function redactHeaderValues(text: string): JsonObject {
+  const fields = JSON.parse(text.trim()) as JsonObject;
+  const headers = (fields.headers ?? {}) as JsonObject;
+  for (const name of Object.keys(headers)) headers[name] = '[redacted]';
+  return fields;
 }
