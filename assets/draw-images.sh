@@ -1,6 +1,6 @@
 #!/usr/bin/env bash
-# Draws the icon and the launch screen's disc with ImageMagick, in the colors of LOOK.md and the
-# proportions of src/ui/ButtonDisc.tsx.
+# Draws the icon and the launch screen's disc with ImageMagick, in the colors of docs/design.md and
+# the proportions of src/ui/ButtonIllustration.tsx.
 set -euo pipefail
 cd "$(dirname "$0")"
 

@@ -14,7 +14,7 @@ beforeAll(async () => {
 }, commandTimeoutMs);
 
 test.each(['/src/services/device/createDeviceServices.ts', '/src/app/index.tsx'])(
-  'the bundle holds %s',
+  'the bundle contains %s',
   (sourcePath) => {
     expect(sourcePaths).toContain(sourcePath);
   },
@@ -27,7 +27,7 @@ test.each([
   ['tools/', /^\/tools\//],
   ['a test file', /\.test\.tsx?$/],
   ['react-native-web', /\/node_modules\/react-native-web\//],
-])('the bundle holds nothing from %s', (_name, pattern) => {
+])('the bundle contains nothing from %s', (_name, pattern) => {
   expect(sourcePaths.filter((sourcePath) => pattern.test(sourcePath))).toEqual([]);
 });
 

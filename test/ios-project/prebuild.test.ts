@@ -8,6 +8,7 @@ import {
   extractMatch,
   readAdapter,
   readSource,
+  repositoryRoot,
   runExpoCommand,
 } from './expoProject';
 
@@ -19,6 +20,10 @@ const purposeKeys = [
   'NSCameraUsageDescription',
   'NSFaceIDUsageDescription',
   'NSLocalNetworkUsageDescription',
+  // The app requests neither permission, but linked libraries reference both APIs. Without these
+  // keys, App Store Connect rejects the upload with ITMS-90683.
+  'NSMicrophoneUsageDescription',
+  'NSPhotoLibraryUsageDescription',
 ];
 
 function readGeneratedFile(relativePath: string) {
@@ -58,13 +63,13 @@ describe('Info.plist', () => {
     ]);
   });
 
-  test('has purpose strings for Bluetooth, the camera, Face ID and the local network only', () => {
+  test('has exactly the purpose strings in purposeKeys', () => {
     const keys = Object.keys(readPropertyList('Info.plist'));
 
     expect(keys.filter((key) => key.endsWith('UsageDescription')).sort()).toEqual(purposeKeys);
   });
 
-  test.each(purposeKeys)('holds the app’s own text in %s', (key) => {
+  test.each(purposeKeys)('contains the app’s own text in %s', (key) => {
     expect(readPropertyList('Info.plist')[key]).toMatch(/^Button Relay /);
   });
 
@@ -89,8 +94,27 @@ test('a Release build writes a source map, like the export that bundle.test.ts m
   );
 });
 
-test('the app has no entitlement', () => {
-  expect(readPropertyList('ButtonRelay.entitlements')).toEqual({});
+test('the only entitlement is for Time Sensitive notifications', () => {
+  expect(readPropertyList('ButtonRelay.entitlements')).toEqual({
+    'com.apple.developer.usernotifications.time-sensitive': true,
+  });
+});
+
+describe('delivered.wav', () => {
+  test('is copied into the project', () => {
+    expect(readFileSync(path.join(projectDirectory, 'ios/ButtonRelay/delivered.wav'))).toEqual(
+      readFileSync(path.join(repositoryRoot, 'assets/delivered.wav')),
+    );
+  });
+
+  test('is a resource of the app bundle, where UNNotificationSound looks for it', () => {
+    const resourcesPhase = extractMatch(
+      readGeneratedFile('ButtonRelay.xcodeproj/project.pbxproj'),
+      /isa = PBXResourcesBuildPhase;([^}]+)/,
+    );
+
+    expect(resourcesPhase).toContain('delivered.wav in Resources');
+  });
 });
 
 test('the privacy manifest declares no tracking and no collected data', () => {

@@ -41,7 +41,7 @@ describe('the permission', () => {
 describe('CodeScanner', () => {
   const props = { isActive: true, onCodeScanned: jest.fn(), onError: jest.fn() };
 
-  test('reports each scanned code that holds text', async () => {
+  test('reports each scanned code that contains text', async () => {
     await render(<camera.CodeScanner {...props} />);
     const [{ onObjectsScanned }] = useObjectOutput.mock.lastCall;
 

@@ -1,3 +1,4 @@
+import { setNotificationHandler } from 'expo-notifications';
 import { notifications } from './notifications';
 
 const mockListeners = new Set();
@@ -8,6 +9,7 @@ jest.mock('expo-notifications', () => ({
     mockListeners.add(listener);
     return { remove: () => mockListeners.delete(listener) };
   },
+  setNotificationHandler: jest.fn(),
   getLastNotificationResponse: () => mockLastResponse,
   clearLastNotificationResponse() {
     mockLastResponse = null;
@@ -30,6 +32,32 @@ function collectTargets() {
 beforeEach(() => {
   mockListeners.clear();
   mockLastResponse = null;
+});
+
+describe('in the foreground', () => {
+  function receiveNotification(interruptionLevel) {
+    const [{ handleNotification }] = setNotificationHandler.mock.lastCall;
+    return handleNotification({ request: { content: { interruptionLevel } } });
+  }
+
+  test('a passive notification is listed without a banner or sound', async () => {
+    await expect(receiveNotification('passive')).resolves.toMatchObject({
+      shouldShowList: true,
+      shouldShowBanner: false,
+      shouldPlaySound: false,
+    });
+  });
+
+  test.each(['active', 'timeSensitive'])(
+    'a notification at the %s level is listed with a banner and its sound',
+    async (interruptionLevel) => {
+      await expect(receiveNotification(interruptionLevel)).resolves.toMatchObject({
+        shouldShowList: true,
+        shouldShowBanner: true,
+        shouldPlaySound: true,
+      });
+    },
+  );
 });
 
 test.each([

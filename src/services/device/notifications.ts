@@ -4,6 +4,9 @@ import {
   getLastNotificationResponse,
   getPermissionsAsync,
   requestPermissionsAsync,
+  setNotificationHandler,
+  type Notification,
+  type NotificationBehavior,
   type NotificationResponse,
 } from 'expo-notifications';
 import type { Notifications, NotificationTarget } from '../Services';
@@ -14,7 +17,22 @@ function getTarget(response: NotificationResponse): NotificationTarget {
   return { eventId: userInfo.eventId ?? null, buttonId: userInfo.buttonId ?? null };
 }
 
-// No notification handler is set: the default one shows a banner in the foreground.
+/** The engine posts a text update, or a silent "Press delivered", at the `passive` level. */
+function getForegroundBehavior({ request: { content } }: Notification): NotificationBehavior {
+  const isPassive = 'interruptionLevel' in content && content.interruptionLevel === 'passive';
+  return {
+    shouldShowList: true,
+    shouldShowBanner: !isPassive,
+    shouldPlaySound: !isPassive,
+    shouldSetBadge: false,
+  };
+}
+
+// The default handler shows a banner in the foreground, whatever the `interruptionLevel`.
+setNotificationHandler({
+  handleNotification: (notification) => Promise.resolve(getForegroundBehavior(notification)),
+});
+
 export const notifications: Notifications = {
   getPermission: async () => (await getPermissionsAsync()).status,
 

@@ -63,7 +63,7 @@ describe('shareFile', () => {
   const log = { name: 'events.json', text: '[]' };
   const shareSpy = jest.spyOn(Share, 'share');
 
-  test('hands the share sheet a file that holds the text', async () => {
+  test('passes the share sheet a file that contains the text', async () => {
     let sharedText;
     shareSpy.mockImplementation(async ({ url }) => {
       sharedText = await new File(url).text();
