@@ -5,6 +5,7 @@ const typescriptEslint = require('typescript-eslint');
 
 const testFiles = ['**/*.test.{ts,tsx}', 'test/**'];
 const shippedPaths = ['index.ts', 'src', 'modules'];
+const shippedFiles = ['index.ts', '{src,modules}/**/*.{ts,tsx}'];
 const sharedLayers = ['src/store', 'src/setup-code', 'src/services', 'src/ui'];
 
 // Imports point one way: app -> features -> shared layers -> modules/relay.
@@ -59,6 +60,63 @@ const deviceImports = [
   message: 'Only src/services/device/ touches the hardware or the OS.',
 }));
 
+// Built-ins that TypeScript declares and that Hermes 260318099.0.5 lacks, even with the polyfills of
+// React Native and Expo. The tests run on Node and the preview on Chromium, so neither fails on them.
+const missingInHermes = {
+  globals: [
+    'AsyncDisposableStack',
+    'Atomics',
+    'BroadcastChannel',
+    'Buffer',
+    'CompressionStream',
+    'crypto',
+    'DecompressionStream',
+    'DisposableStack',
+    'Float16Array',
+    'MessageChannel',
+    'SharedArrayBuffer',
+    'SuppressedError',
+    'Temporal',
+    'URLPattern',
+    'WebAssembly',
+  ],
+  staticMembers: {
+    Array: ['fromAsync'],
+    Intl: [
+      'DisplayNames',
+      'DurationFormat',
+      'ListFormat',
+      'Locale',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+      'supportedValuesOf',
+    ],
+    JSON: ['isRawJSON', 'rawJSON'],
+    Math: ['f16round'],
+    RegExp: ['escape'],
+    Symbol: ['asyncDispose', 'dispose'],
+    Uint8Array: ['fromBase64', 'fromHex'],
+  },
+  methods: ['formatRange', 'getOrInsert', 'getOrInsertComputed', 'toBase64', 'toHex', 'toSorted'],
+};
+
+const hermesMessage = 'Hermes, which runs the app on the phone, lacks this.';
+
+const hermesProperties = [
+  ...Object.entries(missingInHermes.staticMembers).flatMap(([object, properties]) =>
+    properties.map((property) => ({ object, property, message: hermesMessage })),
+  ),
+  ...missingInHermes.methods.map((property) => ({ property, message: hermesMessage })),
+];
+
+const hermesGlobals = missingInHermes.globals.map((name) => ({ name, message: hermesMessage }));
+
+const hermesSyntax = [
+  'Literal[regex.flags=/v/]',
+  '[callee.name="RegExp"][arguments.1.value=/v/]',
+].map((selector) => ({ selector, message: 'Hermes lacks the regular-expression flag v.' }));
+
 module.exports = defineConfig([
   globalIgnores(['.build', '**/.expo', 'dist', 'ios']),
   expoConfig,
@@ -91,11 +149,22 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['index.ts', '{src,modules}/**/*.{ts,tsx}'],
+    files: shippedFiles,
+    ignores: testFiles,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        { globals: ['__DEV__', ...hermesGlobals], checkGlobalObject: true },
+      ],
+      'no-restricted-properties': ['error', ...hermesProperties],
+      'no-restricted-syntax': ['error', ...hermesSyntax],
+    },
+  },
+  {
+    files: shippedFiles,
     ignores: [...testFiles, 'src/services/device/**'],
     rules: {
       'no-console': 'error',
-      'no-restricted-globals': ['error', '__DEV__'],
       'no-restricted-imports': ['error', { paths: deviceImports, patterns: ['node:*'] }],
     },
   },
