@@ -10,9 +10,9 @@ describe.each(['2026-01-01', '2099-12-31'])('with the clock at %s', (date) => {
   test.each(vectors)('the vector "$name" is $expected', ({ code, previousCode, expected }) => {
     const currentBinding = previousCode ? createBinding(previousCode) : null;
 
-    const verdict = verifySetupCode(code, new Date(date), currentBinding);
+    const result = verifySetupCode(code, new Date(date), currentBinding);
 
-    expect(verdict.isAccepted ? 'accepted' : verdict.reason).toBe(expected);
+    expect(result.isAccepted ? 'accepted' : result.reason).toBe(expected);
   });
 });
 

@@ -29,6 +29,14 @@ test.each(['van.json', '#van [1]*.json', 'new/van.json'])(
   },
 );
 
+test('git ignores the dropped cards of a reissue', () => {
+  fixture.runBatch(`label,url\nVan,${url}\nTruck,${url}`);
+
+  expect(fixture.runReissue(`label,url\nVan,${url}`).status).toBe(0);
+
+  expect(listUntrackedFiles()).toEqual(['rows.csv']);
+});
+
 test("git ignores a batch in an existing directory, but not that directory's other files", () => {
   mkdirSync(fixture.getPath('cards'));
   fixture.writeFile('cards/notes.json', '{}');

@@ -25,7 +25,13 @@ export class CommandFixture {
     const nodeArguments = ['--import', 'tsx', 'tools/setup-code/main.ts', ...commandArguments];
     return spawnSync(process.execPath, nodeArguments, {
       cwd: repositoryRoot,
-      env: { ...process.env, SETUP_CODE_TOKEN: undefined, INIT_CWD: this.directory, ...env },
+      env: {
+        ...process.env,
+        SETUP_CODE_TOKEN: undefined,
+        SETUP_CODE_EXCHANGED_KEY: undefined,
+        INIT_CWD: this.directory,
+        ...env,
+      },
       input,
       encoding: 'utf8',
     });
@@ -51,6 +57,13 @@ export class CommandFixture {
     return this.runCommand(['batch', 'rows.csv', ...options, ...extraArguments]);
   }
 
+  /** Runs `batch --previous cards` on `csv`. */
+  runReissue(csv: string, outputDirectory = 'cards-2'): SpawnSyncReturns<string> {
+    this.writeFile('rows.csv', csv);
+    const options = ['--previous', 'cards', '--output-directory', outputDirectory];
+    return this.runCommand(['batch', 'rows.csv', ...options]);
+  }
+
   getPath(fileName: string): string {
     return path.join(this.directory, fileName);
   }
@@ -65,6 +78,10 @@ export class CommandFixture {
 
   readJson(fileName: string): Record<string, unknown> {
     return JSON.parse(this.readFile(fileName));
+  }
+
+  deleteFiles(...fileNames: string[]): void {
+    fileNames.forEach((fileName) => rmSync(this.getPath(fileName)));
   }
 
   writeFile(fileName: string, content: string | Buffer): void {

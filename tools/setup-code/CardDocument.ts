@@ -1,23 +1,30 @@
-import { readFileSync } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
-import { create as createFont, type Font } from 'fontkit';
 import PDFDocument from 'pdfkit';
+import type { SetupCode } from '../../src/setup-code';
+import { bodyFontPath, findLabelFontPath, titleFontPath } from './cardFonts';
+import { normalizeLabel } from './text';
 
-export interface Card {
+interface CardContent {
   label: string;
-  /** Small print under the label. */
-  details: string[];
+  /** The card's number in its batch, such as `0007`. */
+  cardId?: string;
+  setupCode: SetupCode;
+  /** Whether the code replaces `k`, so that an unbound button rejects it. */
+  needsPreviousKey?: boolean;
   symbolPng: Buffer;
   /** The symbol's width in modules, quiet zone included. */
   moduleCount: number;
 }
 
+const defaultTitle = 'Set up your button';
 const steps = [
   'Open Button Relay on your iPhone and tap “Scan setup code”.',
-  'Point the camera at this code. If the app asks, hold your button for 7 seconds.',
-  'Tap “Confirm”. Your button is ready.',
+  'Scan this code there, not in the Camera app. If Button Relay asks, hold your button for 7 seconds. Then tap “Confirm”.',
+  'Don’t swipe Button Relay away, or your presses won’t be sent.',
 ];
 const privacyNote = 'Keep this card private. The code works like a password.';
+const previousKeyNote =
+  'Keep this card private. It works only on the iPhone that is already set up.';
 
 // Lengths are in points. The cards stay inside the area that A4 and US Letter share.
 const pageMargin = 32;
@@ -28,13 +35,6 @@ const textPadding = 17;
 // 4 pixels at 150 dpi.
 const minModuleSize = 1.92;
 
-// PDF's built-in fonts cover Western European letters only.
-const bodyFontPath = require.resolve('dejavu-fonts-ttf/ttf/DejaVuSans.ttf');
-const titleFontPath = require.resolve('dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf');
-// Despite its name, this file covers most of Unicode, including CJK, Thai and emoji.
-const fallbackFontPath =
-  require.resolve('@fontsource/unifontex/files/unifontex-latin-400-normal.woff');
-
 /** A PDF of cards to cut out, each as wide as the page. */
 export class CardDocument {
   private readonly pdf = new PDFDocument({
@@ -43,10 +43,9 @@ export class CardDocument {
     info: { Title: 'Button Relay setup cards' },
   });
   private readonly pdfChunks: Buffer[] = [];
-  private readonly titleFont = createFont(readFileSync(titleFontPath)) as Font;
   private cardTop = pageMargin;
 
-  addCard(card: Card): void {
+  addCard(card: CardContent): void {
     const cardHeight = getCardHeight(card.moduleCount);
     if (this.cardTop + cardHeight > pageMargin + printableHeight) {
       this.pdf.addPage();
@@ -70,26 +69,27 @@ export class CardDocument {
     return Buffer.concat([...this.pdfChunks, await buffer(this.pdf)]);
   }
 
-  private drawText({ label, details }: Card, left: number, cardHeight: number): void {
+  private drawText(card: CardContent, left: number, cardHeight: number): void {
     const { pdf } = this;
     const top = this.cardTop + textPadding;
     const bottom = this.cardTop + cardHeight - textPadding;
     const width = pageMargin + cardWidth - cardPadding - left;
-    const title = normalizeLabel(label) || 'Set up your button';
-    const hasAllGlyphs = this.titleFont.glyphsForString(title).every(({ id }) => id !== 0);
+    const labelFontPath = findLabelFontPath(card.label);
+    const title = card.label && labelFontPath ? normalizeLabel(card.label) : defaultTitle;
+    const note = card.needsPreviousKey ? previousKeyNote : privacyNote;
 
     // `height` limits the title and the details to two lines each.
     pdf
-      .font(hasAllGlyphs ? titleFontPath : fallbackFontPath)
+      .font(labelFontPath ?? titleFontPath)
       .fontSize(15)
       .fillColor('black');
     pdf.text(title, left, top, { width, height: 2.5 * pdf.currentLineHeight(), ellipsis: true });
     pdf.font(bodyFontPath).fontSize(8).fillColor('#555').moveDown(0.3);
-    pdf.text(details.join(' · '), { width, height: 2.5 * pdf.currentLineHeight(), ellipsis: true });
-    pdf.fontSize(10).fillColor('black').moveDown(1);
-    pdf.list(steps, { width, listType: 'numbered', textIndent: 16, paragraphGap: 6 });
+    pdf.text(formatDetails(card), { width, height: 2.5 * pdf.currentLineHeight(), ellipsis: true });
+    pdf.fontSize(10).fillColor('black').moveDown(0.8);
+    pdf.list(steps, { width, listType: 'numbered', textIndent: 16, paragraphGap: 5 });
     pdf.fontSize(8).fillColor('#555');
-    pdf.text(privacyNote, left, bottom - pdf.heightOfString(privacyNote, { width }), { width });
+    pdf.text(note, left, bottom - pdf.heightOfString(note, { width }), { width });
   }
 }
 
@@ -100,9 +100,13 @@ function getCardHeight(moduleCount: number): number {
   return printableHeight / cardsPerPage;
 }
 
-function normalizeLabel(label: string): string {
-  return label
-    .normalize('NFC')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
+function formatDetails({ cardId, setupCode }: CardContent): string {
+  const { targetSerial, bindingVersion, host } = setupCode;
+  const details = [
+    cardId && `Card ${cardId}`,
+    `Version ${bindingVersion}`,
+    targetSerial ? `Button ${targetSerial}` : 'Any button',
+    host,
+  ];
+  return details.filter(Boolean).join(' · ');
 }

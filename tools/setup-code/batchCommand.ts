@@ -1,101 +1,113 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { Command } from 'commander';
-import { CardDocument } from './CardDocument';
+import { PreviousBatch } from './PreviousBatch';
+import {
+  createRecordFiles,
+  droppedDirectoryName,
+  manifestFileName,
+  pdfFileName,
+} from './cardFiles';
+import { findLabelFontPath } from './cardFonts';
 import type { CodeOptions } from './codeFields';
-import { addDeliveryOptions } from './fieldOptions';
-import { issueCode, type IssuedCode } from './issueCode';
-import { renderPng } from './qrRenderers';
-import { createPrintSymbol } from './qrSymbol';
-import { checkFileIsNew, writeSecretFiles, type SecretFile } from './secretFiles';
-import { parseSpreadsheet, type SpreadsheetRow } from './spreadsheet';
-import { findRowWarnings } from './warnings';
+import { addDeliveryOptions, createOmitOption } from './fieldOptions';
+import { issueCards } from './issueCards';
+import type { MatchedRow } from './matchRows';
+import { findLaterBatch, readPreviousCards, type PreviousCard } from './previousCards';
+import { exchangedKeyVariable, readExchangedKey } from './previousCode';
+import { renderCards } from './renderCards';
+import { assertFileIsNew, writeSecretFiles } from './secretFiles';
+import { parseSpreadsheet } from './spreadsheet';
+import { findRowWarnings, formatLineNumbers, printWarning } from './warnings';
 
 interface BatchOptions extends CodeOptions {
   outputDirectory: string;
+  previous?: string;
 }
-
-type IssuedRow = SpreadsheetRow & IssuedCode;
-
-const progressInterval = 250;
 
 export const batchCommand = addDeliveryOptions(
   new Command('batch')
     .description('create a setup code for each row of a spreadsheet, and a PDF of cards')
-    .argument('<file>', 'CSV with the columns label, serial, url and token; only url is required')
-    .requiredOption('--provider-id <id>', 'pid: who issues the codes')
-    .requiredOption('--output-directory <directory>', 'where to write the PNG, JSON and PDF files'),
+    .argument('<file>', 'CSV of up to 10,000 rows: url, and optionally label, serial and token')
+    .option('--provider-id <id>', 'pid: who issues the codes; required without --previous')
+    .requiredOption('--output-directory <directory>', 'where to write the cards and manifest.csv')
+    .optionsGroup('Reissue:')
+    .option('--previous <directory>', 'issue the next version of each card of the latest batch')
+    .addOption(createOmitOption()),
 ).action(createBatch);
 
 async function createBatch(csvPath: string, options: BatchOptions): Promise<void> {
-  const pdfPath = path.join(options.outputDirectory, 'cards.pdf');
-  checkFileIsNew(pdfPath);
-  const { rows, ignoredColumnNames } = parseSpreadsheet(readFileSync(csvPath));
-  for (const name of ignoredColumnNames) {
-    console.warn(`warning: the column ${JSON.stringify(name)} is ignored`);
-  }
-  const issuedRows = issueRows(rows, options);
-  findRowWarnings(rows).forEach((warning) => console.warn(`warning: ${warning}`));
-
-  const cardDocument = new CardDocument();
-  const files = issuedRows.flatMap((row, index) => {
-    const cardFiles = renderCard(row, index + 1, cardDocument, options.outputDirectory);
-    reportProgress(index + 1, rows.length);
-    return cardFiles;
-  });
-  writeSecretFiles([...files, { filePath: pdfPath, content: await cardDocument.finishPdf() }]);
-  console.log(`Wrote ${pdfPath}, and a PNG and a JSON file for each card`);
-}
-
-/** Throws one error that lists every bad row. */
-function issueRows(rows: SpreadsheetRow[], options: CodeOptions): IssuedRow[] {
   const now = new Date();
-  // An error in the options is reported once, not for every row.
-  issueCode({ ...options, url: 'https://example.com' }, now);
+  const { outputDirectory, previous } = options;
+  const pdfPath = path.join(outputDirectory, pdfFileName);
+  validateOptions(options);
+  assertFileIsNew(pdfPath);
 
-  const issuedRows: IssuedRow[] = [];
-  const errors: string[] = [];
-  for (const row of rows) {
-    try {
-      if (row.error) throw new Error(row.error);
-      const cells = {
-        url: row.url,
-        token: row.token || undefined,
-        serial: row.serial || undefined,
-      };
-      issuedRows.push({ ...row, ...issueCode({ ...options, ...cells }, now) });
-    } catch (error) {
-      errors.push(`line ${row.lineNumber}: ${(error as Error).message}`);
-    }
+  const spreadsheet = parseSpreadsheet(readFileSync(csvPath));
+  for (const name of spreadsheet.ignoredColumnNames) {
+    printWarning(`the column ${JSON.stringify(name)} is ignored`);
   }
-  if (errors.length > 0) throw new Error(`invalid rows; nothing was written\n${errors.join('\n')}`);
-  return issuedRows;
+  const previousBatch = previous === undefined ? undefined : readPreviousBatch(previous, now);
+  const rows = previousBatch?.resolveRows(spreadsheet.rows, options) ?? spreadsheet.rows;
+  const cards = issueCards(rows, options, now, previousBatch);
+  const droppedCards = previousBatch?.findCardsWithoutRow(rows) ?? [];
+
+  writeSecretFiles([
+    ...(await renderCards(cards, outputDirectory)),
+    ...createRecordFiles(cards, outputDirectory),
+    ...createRecordFiles(droppedCards, path.join(outputDirectory, droppedDirectoryName)),
+  ]);
+  console.log(`Wrote ${pdfPath}, ${manifestFileName}, and a PNG and a JSON file for each card`);
+  if (previousBatch) reportReissue(rows, droppedCards);
+  findRowWarnings(rows).forEach(printWarning);
+  reportUnprintableLabels(rows);
 }
 
-/** Adds the row's card to `cardDocument`, and returns its PNG and JSON files. */
-function renderCard(
-  { label, text, setupCode }: IssuedRow,
-  cardNumber: number,
-  cardDocument: CardDocument,
-  outputDirectory: string,
-): SecretFile[] {
-  const cardId = String(cardNumber).padStart(4, '0');
-  const symbol = createPrintSymbol(text);
-  const symbolPng = renderPng(symbol);
-  const buttonText = setupCode.targetSerial ? `Button ${setupCode.targetSerial}` : 'Any button';
-  const details = [`Card ${cardId}`, buttonText, setupCode.host];
-  cardDocument.addCard({ label, details, symbolPng, moduleCount: symbol.length });
-
-  const basePath = path.join(outputDirectory, `card-${cardId}`);
-  return [
-    { filePath: `${basePath}.png`, content: symbolPng, namePattern: 'card-[0-9]*.png' },
-    { filePath: `${basePath}.json`, content: `${text}\n`, namePattern: 'card-[0-9]*.json' },
-  ];
+function validateOptions({ previous, outputDirectory, providerId, omit }: BatchOptions): void {
+  if (previous === undefined) {
+    if (providerId === undefined)
+      throw new Error('pass --provider-id <id> or --previous <directory>');
+    if (omit) throw new Error('--omit needs --previous <directory>');
+  } else if (path.resolve(previous) === path.resolve(outputDirectory)) {
+    throw new Error('--output-directory must differ from --previous; output is never overwritten');
+  } else if (readExchangedKey() !== undefined) {
+    throw new Error(`${exchangedKeyVariable} is the key of one button; use it with create`);
+  }
 }
 
-function reportProgress(finishedCount: number, totalCount: number): void {
-  const isComplete = finishedCount === totalCount;
-  if (!isComplete && finishedCount % progressInterval !== 0) return;
-  const lineEnd = process.stderr.isTTY && !isComplete ? '\r' : '\n';
-  process.stderr.write(`Rendered ${finishedCount} of ${totalCount} cards${lineEnd}`);
+function readPreviousBatch(directory: string, now: Date): PreviousBatch {
+  const cards = readPreviousCards(directory, now);
+  const laterDirectory = findLaterBatch(directory, cards);
+  // Not an error: the later batch can be a draft that nobody scanned.
+  if (laterDirectory !== undefined) {
+    printWarning(
+      `${laterDirectory} has later versions than ${directory}; if its cards were scanned, ` +
+        'pass it as --previous, or the buttons reject the new cards',
+    );
+  }
+  return new PreviousBatch(cards);
+}
+
+function reportUnprintableLabels(rows: MatchedRow[]): void {
+  const unprintableRows = rows.filter(({ label }) => !findLabelFontPath(label));
+  if (unprintableRows.length === 0) return;
+  printWarning(
+    `${formatLineNumbers(unprintableRows)}: the label is left off the card, ` +
+      `which cannot print its script or emoji; ${manifestFileName} has it`,
+  );
+}
+
+function reportReissue(rows: MatchedRow[], droppedCards: PreviousCard[]): void {
+  const newRows = rows.filter(({ previousCard }) => !previousCard);
+  const newlyDroppedCount = droppedCards.filter(({ isDropped }) => !isDropped).length;
+  console.log(
+    `Reissued: ${rows.length - newRows.length}. New: ${newRows.length}. ` +
+      `Dropped: ${newlyDroppedCount}.`,
+  );
+  if (newRows.length > 0 && newlyDroppedCount > 0) {
+    printWarning(
+      `${formatLineNumbers(newRows)}: a new row gets a first card, which a bound button rejects; ` +
+        `if the row was only renamed, rename it in the previous ${manifestFileName} too`,
+    );
+  }
 }

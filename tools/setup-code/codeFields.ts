@@ -52,7 +52,7 @@ export function buildFields(
     k: options.rotateKey ? randomKey : options.signingKey,
     ev: options.events ?? getDefaultEvents(options, previousCode),
     bind: options.serial,
-    ver: options.bindingVersion ?? (previousCode?.binding.bindingVersion ?? 0) + 1,
+    ver: options.bindingVersion ?? (previousCode?.binding?.bindingVersion ?? 0) + 1,
     iat: options.issuedAt ?? Math.floor(now.getTime() / 1000),
     token_header_name: options.tokenHeaderName,
     headers: options.header,
@@ -86,8 +86,13 @@ function getInheritedEntries(
   const previousPresetName = detectPresetName(String(previousFields.url));
   const presetName = preset ?? (url === undefined ? previousPresetName : detectPresetName(url));
   const keptEntries = Object.entries(previousFields).filter(([name]) => !omit.includes(name));
-  // A previous code for the same receiver already has the fields that its author chose.
-  if (preset === undefined && presetName === previousPresetName) return keptEntries;
+  // A previous code for the same receiver already has the fields that its author chose. The
+  // exception is `accept_redirect: true`, which counts Apps Script's sign-in page as a delivery.
+  const acceptsSignInPage =
+    presetName === 'apps-script' && Object.fromEntries(keptEntries).accept_redirect === true;
+  if (preset === undefined && presetName === previousPresetName && !acceptsSignInPage) {
+    return keptEntries;
+  }
 
   return [
     ...keptEntries.filter(([name]) => !Object.hasOwn(presets[previousPresetName].fields, name)),

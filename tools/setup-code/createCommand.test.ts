@@ -1,6 +1,6 @@
 import { verifySetupCode } from '../../src/setup-code';
 import { CommandFixture } from '../../test/support/CommandFixture';
-import { createSetupCodeText } from '../../test/support/setupCodes';
+import { createSetupCodeText, defaultSetupCodeFields } from '../../test/support/setupCodes';
 
 const url = 'https://hooks.fleet.example/secret-path';
 
@@ -91,6 +91,12 @@ test('a token from standard input loses its line end', () => {
   expect(fixture.readJson('van.json').tok).toBe('from-input');
 });
 
+test('invisible characters around a value are trimmed', () => {
+  runCreate(['--token', '\u200babc\u200e', '--serial', '\u202aBG12-A34567\u202c']);
+
+  expect(fixture.readJson('van.json')).toMatchObject({ tok: 'abc', bind: 'BG12-A34567' });
+});
+
 test('--previous rotates the token in one step', () => {
   fixture.writeFile('old.json', createSetupCodeText());
 
@@ -106,10 +112,76 @@ test('the printed text holds no URL path, token or key', () => {
   expect(stdout + stderr).not.toContain('secret-');
 });
 
-test('an implausible serial gets a warning', () => {
-  expect(runCreate(['--serial', '34567'])).toMatchObject({
+test('an n8n test URL gets a warning', () => {
+  expect(runCreate(['--url', 'https://n8n.example/webhook-test/a'])).toMatchObject({
     status: 0,
-    stderr: expect.stringContaining('warning: the serial does not have the form'),
+    stderr: expect.stringContaining('warning: an n8n /webhook-test/ URL works only briefly'),
+  });
+});
+
+test('a button name that --pdf cannot print gets a warning', () => {
+  const { stderr } = runCreate(['--pdf', 'van.pdf', '--button-name', 'شاحنة']);
+
+  expect(stderr).toContain('warning: the button name is left off the card');
+});
+
+describe('--rotate-key', () => {
+  let output;
+  beforeEach(() => {
+    fixture.writeFile('old.json', createSetupCodeText());
+    output = runCreate(['--previous', 'old.json', '--rotate-key']).stdout;
+  });
+
+  test('prints that the code needs the previous key', () => {
+    expect(output).toContain('works only on a phone that has the previous key');
+  });
+
+  test('prints a command whose code an unbound button accepts', () => {
+    const [, command] = /run "(.+)"/.exec(output);
+
+    fixture.runCommandOrThrow([...command.split(' '), '--json', 'new.json']);
+
+    expect(verifySetupCode(fixture.readFile('new.json'), new Date(), null).isAccepted).toBe(true);
+  });
+});
+
+describe('with an exchanged key', () => {
+  const signingKey = 'secret-exchanged-key-0123';
+  const env = { SETUP_CODE_EXCHANGED_KEY: signingKey };
+  const validArguments = ['--previous', 'old.json', '--token', 'new-token'];
+  beforeEach(() => fixture.writeFile('old.json', createSetupCodeText()));
+
+  test('the code is accepted by a button that holds that key', () => {
+    runCreate(validArguments, { env });
+
+    const binding = { providerId: 'fleet.example', bindingVersion: 1, signingKey };
+    expect(verifySetupCode(fixture.readFile('van.json'), new Date(), binding).isAccepted).toBe(
+      true,
+    );
+  });
+
+  test('k is neither that key nor the previous k', () => {
+    runCreate(validArguments, { env });
+
+    expect([signingKey, defaultSetupCodeFields.k]).not.toContain(fixture.readJson('van.json').k);
+  });
+
+  test.each([
+    [['--token', 'new-token'], '--previous <file> is required'],
+    [['--previous', 'old.json'], 'a new token is required'],
+    [['--previous', 'old.json', '--token', defaultSetupCodeFields.tok], 'a new token is required'],
+    [[...validArguments, '--signing-key', 'key'], 'k is generated'],
+  ])('%j is an error', (extraArguments, expectedMessage) => {
+    expect(runCreate(extraArguments, { env })).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining(expectedMessage),
+    });
+  });
+
+  test('an empty key is an error', () => {
+    const { stderr } = runCreate(validArguments, { env: { SETUP_CODE_EXCHANGED_KEY: '' } });
+
+    expect(stderr).toContain('error: SETUP_CODE_EXCHANGED_KEY must have 16 to 4096');
   });
 });
 
@@ -125,6 +197,7 @@ test.each([
   [['--token-stdin'], 'the token is empty'],
   [['--rotate-key'], '--rotate-key and --omit need --previous'],
   [['--ttl-seconds', '30s'], 'Expected a non-negative integer'],
+  [['--header', 'X-Depot: '], '--header has no value for X-Depot'],
   [['--header', 'X-Depot=4'], '--header must have the form "Name: value"'],
   [['--header', 'X-Depot: 4', '--header', 'X-Depot: 5'], '--header sets X-Depot twice'],
   [['--accept-redirect', '--accept-redirect-host', 'a.example'], 'cannot be used with'],

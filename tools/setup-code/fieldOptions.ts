@@ -1,9 +1,7 @@
 import { InvalidArgumentError, Option, type Command } from 'commander';
+import { setupCodeFields } from '../../src/setup-code';
 import { presetNames } from './presets';
-
-export function trimText(text: string): string {
-  return text.trim();
-}
+import { trimText } from './text';
 
 export function parseInteger(text: string): number {
   if (!/^\d+$/.test(text)) throw new InvalidArgumentError('Expected a non-negative integer.');
@@ -19,9 +17,12 @@ function collectEvents(text: string, events: string[] = []): string[] {
 function collectHeader(text: string, headers: Record<string, string> = {}): Record<string, string> {
   const colonIndex = text.indexOf(':');
   if (colonIndex < 1) throw new Error('--header must have the form "Name: value"');
-  const name = text.slice(0, colonIndex).trim();
+  const name = trimText(text.slice(0, colonIndex));
   if (Object.hasOwn(headers, name)) throw new Error(`--header sets ${name} twice`);
-  return { ...headers, [name]: text.slice(colonIndex + 1).trim() };
+  const value = trimText(text.slice(colonIndex + 1));
+  // An unset shell variable must not yield a code that fails every press.
+  if (value === '') throw new Error(`--header has no value for ${name}`);
+  return { ...headers, [name]: value };
 }
 
 function parseJson(text: string): unknown {
@@ -30,6 +31,13 @@ function parseJson(text: string): unknown {
   } catch (error) {
     throw new InvalidArgumentError((error as Error).message);
   }
+}
+
+export function createOmitOption(): Option {
+  const optionalFields = setupCodeFields.filter(({ isRequired }) => !isRequired);
+  return new Option('--omit <fields...>', 'drop fields of the previous code').choices(
+    optionalFields.map(({ name }) => name),
+  );
 }
 
 /** Adds the options that `create` and `batch` share. */

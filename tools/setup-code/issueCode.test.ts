@@ -1,15 +1,16 @@
-import { verifySetupCode } from '../../src/setup-code';
+import { parseSetupCode, verifySetupCode } from '../../src/setup-code';
 import { createSetupCodeText, issueTime } from '../../test/support/setupCodes';
 import { issueCode } from './issueCode';
-import { parsePreviousCode } from './previousCode';
+import { createPreviousCode } from './previousCode';
 
 const url = 'https://hooks.fleet.example/button';
 const slackUrl = 'https://hooks.slack.com/services/T0/B0/example';
 const appsScriptUrl = 'https://script.google.com/macros/s/example/exec';
 
 function issueFields(options, previousFields) {
+  const text = JSON.stringify(previousFields);
   const previousCode =
-    previousFields && parsePreviousCode(JSON.stringify(previousFields), issueTime);
+    text && createPreviousCode({ text, setupCode: parseSetupCode(text, issueTime).setupCode });
   return JSON.parse(issueCode(options, issueTime, previousCode).text);
 }
 
@@ -43,14 +44,54 @@ describe('a new code', () => {
   });
 
   test.each([
-    [{ url: 'http://a.example/' }, 'url must start with https://'],
+    [{ url: 'http://a.example/' }, 'see docs/webhook.md#https-for-a-home-server'],
     [{ url: 'a.example/hook' }, /^url is not an absolute URL$/],
     [{ url: 'https://a.example/hook (old)' }, 'url holds whitespace'],
     [{ token: 'Bearer abc' }, 'the token starts with "Bearer "'],
     [{ token: 'Authorization: Bearer abc' }, 'the token starts with the header name'],
+    [{ url: `${url}/a\u200bb` }, 'an invisible character'],
+    [{ url: `${url}/{{event}}` }, 'url holds a placeholder'],
+    [{ url: `${url}?name={{ button_name }}` }, 'url holds a placeholder'],
+    [{ url: `${url}/{event}/with/key/a` }, 'url holds a placeholder'],
+    [{ header: { Title: '{{event}}' } }, 'the header Title holds a placeholder'],
+    [{ url: `${url}/#N/A` }, 'url holds a formula error'],
+    [{ url: `${url}?id=#¡VALOR!` }, 'url holds a formula error'],
+    [{ url: `${url}/#N/A/press` }, 'url holds a formula error'],
+    [{ url: `${url}/1.23E+17` }, 'url holds a rounded number'],
+    [{ serial: 'BG12A34567' }, 'the serial does not have the form BG12-A34567'],
     [{ events: ['triple'] }, 'ev must list one or more of'],
   ])('is refused with %j', (options, expectedMessage) => {
     expect(() => issueFields({ url, ...options })).toThrow(expectedMessage);
+  });
+
+  test.each(['1.23E+17', '1,23457E+17', '1.23e+17', '1E+17', '1.23E17'])(
+    'is refused with the rounded token %s',
+    (token) => {
+      expect(() => issueFields({ url, token })).toThrow('the token is a rounded number');
+    },
+  );
+
+  test.each(['#N/A', '#REF!', '#NAME?', '#DIV/0!', '#NV', '#WERT!', 'Err:502', '######'])(
+    'is refused with the formula error %s as its token',
+    (token) => {
+      expect(() => issueFields({ url, token })).toThrow('the token is a formula error');
+    },
+  );
+
+  test.each([
+    { token: '1e10' },
+    { token: '4E17' },
+    { token: '123456789012345e17' },
+    { token: '#abc!' },
+    { token: 'ab1E+17' },
+    { serial: 'Any' },
+    { serial: 'bg12-a34567' },
+    { url: `${url}/1e10#section` },
+    { url: `${url}?filter={"a":1}` },
+    { url: `${url}?template=yes&message={{if%20.battery}}{{.event}}{{else}}-{{end}}` },
+    { url: `${url}/%7B%7Bevent%7D%7D` },
+  ])('is issued with %j', (options) => {
+    expect(() => issueFields({ url, ...options })).not.toThrow();
   });
 
   test.each([
@@ -79,6 +120,12 @@ describe('a preset', () => {
     const fields = issueFields({ url: 'https://script.google.com.fleet.example/exec' });
 
     expect(fields).not.toHaveProperty('accept_redirect');
+  });
+
+  test("for Apps Script accepts only the redirect to a script's output", () => {
+    expect(issueFields({ url: appsScriptUrl }).accept_redirect).toBe(
+      'script.googleusercontent.com',
+    );
   });
 
   test('applies to any URL when it is named', () => {
@@ -149,7 +196,21 @@ describe('the next version of a code', () => {
     expect(issueFields({ url }, appsScriptFields)).not.toHaveProperty('accept_redirect');
   });
 
-  test('never carries the token to another host', () => {
+  test('for Apps Script stops accepting every redirect', () => {
+    const appsScriptFields = issueFields({ url: appsScriptUrl, acceptRedirect: true });
+
+    expect(issueFields({}, appsScriptFields).accept_redirect).toBe('script.googleusercontent.com');
+  });
+
+  test('does not inherit headers for another host', () => {
+    const fields = issueFields({ url, header: { 'X-Key': 'a' } });
+
+    expect(() => issueFields({ url: 'https://b.example/' }, fields)).toThrow(
+      'pass --header for b.example, or --omit headers',
+    );
+  });
+
+  test('does not inherit the token for another host', () => {
     expect(() => issueFields({ url: 'https://b.example/' }, previousFields)).toThrow(
       'the previous token is for hooks.fleet.example; pass a token for b.example, or --omit tok',
     );

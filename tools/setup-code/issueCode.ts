@@ -5,6 +5,7 @@ import {
   type SetupCode,
 } from '../../src/setup-code';
 import { buildFields, type CodeOptions } from './codeFields';
+import { validateInheritedSecrets, validateSetupCode, validateUrl } from './codeValidation';
 import type { PreviousCode } from './previousCode';
 import { maxSymbolBytes } from './qrSymbol';
 
@@ -14,13 +15,14 @@ export interface IssuedCode {
   setupCode: SetupCode;
 }
 
-/** Signs a code, and throws unless the app would accept it after `previousCode`. */
+/** Signs a code, and throws unless it would work on a button that is bound by `previousCode`. */
 export function issueCode(
   options: CodeOptions,
   now: Date,
   previousCode?: PreviousCode,
 ): IssuedCode {
   const fields = buildFields(options, now, previousCode);
+  validateUrl(String(fields.url));
   const currentBinding = previousCode?.binding ?? null;
   const text = escapeNonAscii(
     signSetupCode(fields, currentBinding?.signingKey ?? String(fields.k)),
@@ -32,10 +34,12 @@ export function issueCode(
     );
   }
 
-  const verdict = verifySetupCode(text, now, currentBinding);
-  if (!verdict.isAccepted) throw new Error(verdict.detail);
-  checkCommonMistakes(verdict.setupCode, options, previousCode);
-  return { text, setupCode: verdict.setupCode };
+  const result = verifySetupCode(text, now, currentBinding);
+  if (!result.isAccepted) throw new Error(result.detail);
+  const { setupCode } = result;
+  validateSetupCode(setupCode);
+  if (previousCode) validateInheritedSecrets(setupCode, options, previousCode.host);
+  return { text, setupCode };
 }
 
 /** QR decoders guess the character set of non-ASCII bytes, and some guess wrongly. */
@@ -52,26 +56,4 @@ function findLongestFieldName(fields: JsonObject): string {
   return Object.keys(fields).reduce((longestName, name) =>
     getByteCount(name) > getByteCount(longestName) ? name : longestName,
   );
-}
-
-/** Refuses codes that are valid, but would fail every press or send a token to the wrong host. */
-function checkCommonMistakes(
-  { host, tokenHeaderName, secrets }: SetupCode,
-  options: CodeOptions,
-  previousCode?: PreviousCode,
-): void {
-  if (/\S\s+\S/.test(options.url ?? '')) {
-    throw new Error('url holds whitespace; write a space as %20');
-  }
-  if (/^authorization: /i.test(secrets.token ?? '')) {
-    throw new Error('the token starts with the header name "Authorization:"; pass only the token');
-  }
-  if (tokenHeaderName === undefined && /^bearer /i.test(secrets.token ?? '')) {
-    throw new Error('the token starts with "Bearer ", which the app adds; remove that prefix');
-  }
-  if (previousCode && host !== previousCode.host && secrets.token && options.token === undefined) {
-    throw new Error(
-      `the previous token is for ${previousCode.host}; pass a token for ${host}, or --omit tok`,
-    );
-  }
 }

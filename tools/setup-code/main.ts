@@ -11,10 +11,11 @@ Examples:
   npm run setup-code -- create --url https://hooks.example.com/button --json van.json
   npm run setup-code -- create --previous van.json --token-stdin --json van-2.json < token.txt
   npm run setup-code -- verify van-2.json --previous van.json
-  npm run setup-code -- batch vans.csv --provider-id example.com --output-directory cards`;
+  npm run setup-code -- batch vans.csv --provider-id example.com --output-directory cards
+  npm run setup-code -- batch vans.csv --previous cards --output-directory cards-2`;
 
 /** commander reads `--json --accept-redirect` as one option whose value is "--accept-redirect". */
-function checkOptionValues(command: Command): void {
+function validateOptionValues(command: Command): void {
   const longFlags = command.options.map(({ long }) => long);
   for (const option of command.options) {
     const value: unknown = command.getOptionValue(option.attributeName());
@@ -30,7 +31,7 @@ new Command('npm run setup-code --')
   .addCommand(verifyCommand)
   .addCommand(batchCommand)
   .addHelpText('afterAll', examples)
-  .hook('preAction', (_program, command) => checkOptionValues(command))
+  .hook('preAction', (_program, command) => validateOptionValues(command))
   .parseAsync()
   .catch((error: Error) => {
     console.error(`error: ${error.message}`);

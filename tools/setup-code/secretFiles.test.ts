@@ -46,6 +46,11 @@ test('a dangling symbolic link is not followed', () => {
   expect(() => writeFiles('van.json')).toThrow('van.json already exists');
 });
 
+test('a failed write removes the directory that it created', () => {
+  expect(() => writeFiles('cards/van.json', 'cards/van.json')).toThrow('EEXIST');
+  expect(fixture.listFiles()).toEqual([]);
+});
+
 test('a failed write removes the files written before it', () => {
   expect(() => writeFiles('van.png', 'van.json', 'van.json')).toThrow('EEXIST');
   expect(fixture.listFiles()).toEqual([]);

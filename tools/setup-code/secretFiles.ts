@@ -9,6 +9,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 import path from 'node:path';
+import { groupByKey } from './groupByKey';
 
 export interface SecretFile {
   filePath: string;
@@ -19,7 +20,7 @@ export interface SecretFile {
 
 const ignoreComment = '# Setup codes hold secrets.';
 
-export function checkFileIsNew(filePath: string): void {
+export function assertFileIsNew(filePath: string): void {
   if (lstatSync(filePath, { throwIfNoEntry: false })) {
     throw new Error(`${filePath} already exists; output is never overwritten`);
   }
@@ -27,16 +28,20 @@ export function checkFileIsNew(filePath: string): void {
 
 /** Writes every file or none. The files are new, owner-only and ignored by git. */
 export function writeSecretFiles(files: SecretFile[]): void {
-  files.forEach(({ filePath }) => checkFileIsNew(filePath));
-  for (const directory of new Set(files.map(({ filePath }) => path.dirname(filePath)))) {
-    prepareDirectory(
-      directory,
-      files.filter(({ filePath }) => path.dirname(filePath) === directory).map(getNamePattern),
-    );
-  }
+  files.forEach(({ filePath }) => assertFileIsNew(filePath));
+  const filesByDirectory = groupByKey(files, ({ filePath }) => path.dirname(filePath));
 
   const createdPaths: string[] = [];
   try {
+    for (const [directory, directoryFiles] of filesByDirectory) {
+      const firstNewDirectory = mkdirSync(directory, { recursive: true, mode: 0o700 });
+      if (firstNewDirectory === undefined) {
+        excludeFromGit(directory, directoryFiles.map(getNamePattern));
+      } else {
+        createdPaths.push(firstNewDirectory);
+        writeGitignore(directory);
+      }
+    }
     for (const { filePath, content } of files) {
       const fileDescriptor = openSync(filePath, 'wx', 0o600);
       createdPaths.push(filePath);
@@ -44,19 +49,14 @@ export function writeSecretFiles(files: SecretFile[]): void {
       closeSync(fileDescriptor);
     }
   } catch (error) {
-    createdPaths.forEach((filePath) => rmSync(filePath));
+    createdPaths.forEach((createdPath) => rmSync(createdPath, { recursive: true, force: true }));
     throw error;
   }
 }
 
-function prepareDirectory(directory: string, namePatterns: string[]): void {
-  const isNewDirectory = mkdirSync(directory, { recursive: true, mode: 0o700 }) !== undefined;
-  if (isNewDirectory) {
-    // This file also takes effect if the directory moves into a repository later.
-    writeFileSync(path.join(directory, '.gitignore'), `${ignoreComment}\n*\n`, { mode: 0o600 });
-  } else {
-    excludeFromGit(directory, namePatterns);
-  }
+/** Unlike `info/exclude`, this also takes effect if `directory` moves into a repository later. */
+function writeGitignore(directory: string): void {
+  writeFileSync(path.join(directory, '.gitignore'), `${ignoreComment}\n*\n`, { mode: 0o600 });
 }
 
 function getNamePattern({ filePath, namePattern }: SecretFile): string {

@@ -22,6 +22,7 @@ test.each([
     csv.replace('label,serial,url,token', ' Label , SERIAL,Url\u00a0,Token'),
   ],
   ['spaces around cells', csv.replaceAll(',', ' , ')],
+  ['invisible characters around cells', csv.replace(/[^,\n]+/g, '\u200e\u200b$&\u2060 \u00ad')],
   ['quoted cells', csv.replace(/[^,\n]+/g, '"$&"')],
   ['a title row', `Vans, 17" wheels; March\n\n${csv}`],
   ['a quoted title row', `"""North"" depot",,,\n${csv}`],
@@ -47,6 +48,14 @@ test.each(['007', '1e10', '12345678901234567890', 'TRUE', '=A1', '#abc', 'a"b'])
     expect(parseRows(`token,url\n${token},${url}`)[0].token).toBe(token);
   },
 );
+
+test('an emoji at the end of a cell keeps its variation selector', () => {
+  expect(parseRows(`label,url\n\u2764\ufe0f,${url}`)[0].label).toBe('\u2764\ufe0f');
+});
+
+test('10,000 rows are read, not counting empty ones', () => {
+  expect(parseRows(`url\n${`${url}\n,\n`.repeat(10_000)}`)).toHaveLength(10_000);
+});
 
 test('commas are text in a file with semicolons', () => {
   expect(parseRows(`label;url\na,b,c;${url}`)[0].label).toBe('a,b,c');
@@ -77,6 +86,7 @@ test.each([
   ['no header', `Van,${url}`, 'no column is named "url"'],
   ['a quote that would join two rows', `label,url\n"A,${url}\n"B",${url}`, 'line 2: a quotation'],
   ['no rows', 'label,url\n\n', 'the file has no rows below its header'],
+  ['10,001 rows', `url\n${`${url}\n`.repeat(10_001)}`, 'the file has more than 10,000 rows'],
   ['two url columns', `url,URL\n${url},${url}`, 'line 1: 2 columns are named "url"'],
   ['a misnamed column', `url,API token\n${url},a`, 'rename the column "api token" to "token"'],
   [

@@ -1,4 +1,4 @@
-import { CsvError, parse, type Options } from 'csv-parse/sync';
+import { parseCsvTable, type CsvRecord } from './csvTable';
 
 const columnNames = ['label', 'serial', 'url', 'token'] as const;
 type ColumnName = (typeof columnNames)[number];
@@ -11,82 +11,43 @@ export interface SpreadsheetRow extends Record<ColumnName, string> {
   error?: string;
 }
 
-interface CsvRecord {
-  lineNumber: number;
-  cells: string[];
-}
-
-const delimiters = [',', ';', '\t', '|'];
-const maxHeaderLineNumber = 100;
-const csvOptions: Options = {
-  bom: true,
-  trim: true,
-  relax_column_count: true,
-  relax_quotes: true,
-  record_delimiter: ['\r\n', '\n', '\r'],
-};
+// A batch is held in memory until every card is rendered. This many cards fit in 1 GiB.
+const maxRowCount = 10_000;
 
 /** Returns the non-empty rows below the header, which is the first row with a `url` cell. */
 export function parseSpreadsheet(bytes: Buffer): {
   rows: SpreadsheetRow[];
   ignoredColumnNames: string[];
 } {
-  const records = parseRecords(bytes, detectDelimiter(bytes));
-  const [header, ...dataRecords] = records.slice(records.findIndex(({ cells }) => isHeader(cells)));
-  if (!header || dataRecords.length === 0) throw new Error('the file has no rows below its header');
+  const { header, records } = parseCsvTable(bytes, 'url', maxRowCount);
+  validateHeader(header.cells, header.lineNumber);
+  return {
+    rows: records.map((record) => createRow(record, header.cells)),
+    ignoredColumnNames: header.cells.filter((name) => name !== '' && !isColumnName(name)),
+  };
+}
 
-  const headerNames = header.cells.map((cell) => cell.toLowerCase());
-  const ignoredColumnNames = headerNames.filter((name) => name !== '' && !isColumnName(name));
-  checkHeader(headerNames, header.lineNumber);
-  return { rows: dataRecords.map((record) => createRow(record, headerNames)), ignoredColumnNames };
+/** Returns the host of the row's URL; an empty string if the URL is unparsable. */
+export function getRowHost({ url }: SpreadsheetRow): string {
+  return URL.parse(url)?.host ?? '';
+}
+
+export function findHostsWithTokens(rows: SpreadsheetRow[]): Set<string> {
+  const hosts = rows.filter(({ token }) => token !== '').map(getRowHost);
+  return new Set(hosts.filter((host) => host !== ''));
+}
+
+/** Returns the row's serial in upper case; an empty string if the row is for any button. */
+export function getRowSerial({ serial }: SpreadsheetRow): string {
+  return serial.toUpperCase() === 'ANY' ? '' : serial.toUpperCase();
 }
 
 function isColumnName(name: string): boolean {
   return columnNames.some((columnName) => columnName === name);
 }
 
-function isHeader(cells: string[]): boolean {
-  return cells.some((cell) => cell.trim().toLowerCase() === 'url');
-}
-
-function detectDelimiter(bytes: Buffer): string {
-  const headOptions = {
-    ...csvOptions,
-    to_line: maxHeaderLineNumber,
-    skip_records_with_error: true,
-  };
-  const detectedDelimiter = delimiters.find((delimiter) =>
-    parse(bytes, { ...headOptions, delimiter }).some(isHeader),
-  );
-  if (detectedDelimiter === undefined) {
-    throw new Error(
-      `no column is named "url" in the first ${maxHeaderLineNumber} lines; ` +
-        `expected a file saved as "CSV UTF-8" with a header such as ${columnNames.join(',')}`,
-    );
-  }
-  return detectedDelimiter;
-}
-
-function parseRecords(bytes: Buffer, delimiter: string): CsvRecord[] {
-  const records: CsvRecord[] = [];
-  // csv-parse's own line count takes a CRLF inside a quoted cell for two lines.
-  let lineNumber = 1;
-  const collectRecord = (cells: string[]): undefined => {
-    records.push({ lineNumber, cells: cells.map((cell) => cell.trim()) });
-    lineNumber += cells.join().split(/\r\n|\n|\r/).length;
-  };
-  try {
-    parse(bytes, { ...csvOptions, delimiter, on_record: collectRecord });
-  } catch (error) {
-    if (!(error instanceof CsvError)) throw error;
-    // The parser's own message can quote a token.
-    throw new Error(`line ${lineNumber}: a quotation mark is unclosed or misplaced`);
-  }
-  return records.filter(({ cells }) => cells.some((cell) => cell !== ''));
-}
-
 /** Ignoring a column such as "API token" would print cards that fail every press. */
-function checkHeader(headerNames: string[], lineNumber: number): void {
+function validateHeader(headerNames: string[], lineNumber: number): void {
   for (const columnName of columnNames) {
     const matchCount = headerNames.filter((name) => name === columnName).length;
     const similarName = headerNames.find((name) => name.includes(columnName));

@@ -66,12 +66,22 @@ test('--previous checks the code as a rebind', () => {
   });
 });
 
-test('a bad --previous file is an error, not a verdict', () => {
+test('--previous checks the code against the exchanged key, if one is set', () => {
+  const env = { SETUP_CODE_EXCHANGED_KEY: 'exchanged-key-0123456789' };
+  fixture.writeFile('old.json', createSetupCodeText());
+  fixture.writeFile('new.json', createSetupCodeText({ ver: 2 }, env.SETUP_CODE_EXCHANGED_KEY));
+
+  const result = fixture.runCommand(['verify', 'new.json', '--previous', 'old.json'], { env });
+
+  expect(result.status).toBe(0);
+});
+
+test('a bad --previous file is an error, not a rejection', () => {
   fixture.writeFile('old.json', 'text');
 
   expect(runVerify(createSetupCodeText(), ['--previous', 'old.json'])).toMatchObject({
     status: 1,
     stdout: '',
-    stderr: 'error: --previous is not a setup code: text is not valid JSON\n',
+    stderr: expect.stringContaining('error: old.json is not a setup code'),
   });
 });

@@ -25,8 +25,7 @@ export const verifyCommand = new Command('verify')
 function verifyCode(filePath: string, options: VerifyOptions): void {
   const now = new Date();
   const text = extractSetupCode(readFileSync(filePath, 'utf8'));
-  const currentBinding =
-    options.previous === undefined ? null : readPreviousCode(options.previous, now).binding;
+  const currentBinding = readPreviousCode(options.previous, now)?.binding ?? null;
   const result = verifySetupCode(text, now, currentBinding);
 
   console.log(options.json ? formatResultJson(result) : formatResultText(result, text));

@@ -1,52 +1,62 @@
-import type { SpreadsheetRow } from './spreadsheet';
+import { isFormulaError } from './codeValidation';
+import { groupByKey } from './groupByKey';
+import { getRowSerial, type SpreadsheetRow } from './spreadsheet';
+import { getLabelKey } from './text';
 
-const serialPattern = /^([a-z]{2}\d{2}-[a-z]\d{5}|any)$/i;
-// How a spreadsheet program saves a number of 12 or more digits.
-const roundedNumberPattern = /^\d([.,]\d+)?E\+\d+$/;
-const formulaErrorPattern = /^#(N\/A|[A-Z\d/]+[!?])$/;
-const rightToLeftPattern = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 const maxListedLineCount = 5;
 
-/** Describes the values that make a valid code, but are probably not what the user meant. */
-export function findWarnings({
-  label = '',
-  serial,
-  token = '',
-}: Partial<SpreadsheetRow>): string[] {
+export function printWarning(warning: string): void {
+  console.warn(`warning: ${warning}`);
+}
+
+/** Describes the values that make a working card, but are probably not what the user meant. */
+export function findWarnings({ url, label }: { url: string; label?: string }): string[] {
   const warnings = [];
-  if (serial && !serialPattern.test(serial)) {
-    warnings.push('the serial does not have the form BG12-A34567, so no button may match it');
+  if (url.includes('/webhook-test/')) {
+    warnings.push(
+      "an n8n /webhook-test/ URL works only briefly; use the node's production URL, with /webhook/",
+    );
   }
-  if (roundedNumberPattern.test(token)) {
-    warnings.push('the token looks like a rounded number; format its column as text');
-  }
-  if (formulaErrorPattern.test(token)) {
-    warnings.push('the token looks like a formula error, such as #N/A');
-  }
-  if (rightToLeftPattern.test(label)) {
-    warnings.push('the words of a right-to-left label are printed from left to right');
-  }
+  if (label && isFormulaError(label)) warnings.push('the label is a formula error, such as #N/A');
   return warnings;
 }
 
 /** Returns one message for each kind of warning, with the first lines that it applies to. */
 export function findRowWarnings(rows: SpreadsheetRow[]): string[] {
-  const lineNumbersByWarning = new Map<string, number[]>();
-  for (const row of rows) {
-    for (const warning of findWarnings(row)) {
-      const lineNumbers = lineNumbersByWarning.get(warning) ?? [];
-      lineNumbers.push(row.lineNumber);
-      lineNumbersByWarning.set(warning, lineNumbers);
+  const sameTokenRows = findDuplicates(rows, ({ token }) => token);
+  const sameLabelRows = findDuplicates(rows, (row) => getRowSerial(row) || getLabelKey(row.label));
+  const rowWarnings = rows.flatMap((row) => {
+    const warnings = findWarnings(row);
+    if (sameTokenRows.has(row)) {
+      warnings.push(
+        'the same token is on several rows, so it cannot be revoked or exchanged for one button',
+      );
     }
-  }
-  return [...lineNumbersByWarning].map(
-    ([warning, lineNumbers]) => `${formatLineNumbers(lineNumbers)}: ${warning}`,
+    if (sameLabelRows.has(row)) {
+      warnings.push(
+        'the same label is on several rows without a serial, so --previous cannot match them',
+      );
+    }
+    return warnings.map((warning) => ({ lineNumber: row.lineNumber, warning }));
+  });
+  return [...groupByKey(rowWarnings, ({ warning }) => warning)].map(
+    ([warning, group]) => `${formatLineNumbers(group)}: ${warning}`,
   );
 }
 
-function formatLineNumbers(lineNumbers: number[]): string {
-  const noun = lineNumbers.length === 1 ? 'line' : 'lines';
-  const list = lineNumbers.slice(0, maxListedLineCount).join(', ');
-  const unlistedCount = lineNumbers.length - maxListedLineCount;
+function findDuplicates(
+  rows: SpreadsheetRow[],
+  getKey: (row: SpreadsheetRow) => string,
+): Set<SpreadsheetRow> {
+  return new Set([...groupByKey(rows, getKey).values()].filter((group) => group.length > 1).flat());
+}
+
+export function formatLineNumbers(rows: { lineNumber: number }[]): string {
+  const noun = rows.length === 1 ? 'line' : 'lines';
+  const list = rows
+    .slice(0, maxListedLineCount)
+    .map(({ lineNumber }) => lineNumber)
+    .join(', ');
+  const unlistedCount = rows.length - maxListedLineCount;
   return unlistedCount > 0 ? `${noun} ${list} and ${unlistedCount} more` : `${noun} ${list}`;
 }
