@@ -1,1 +1,1 @@
-export { HomeScreen as default } from '../features/buttons/HomeScreen';
+export { HomeScreen as default } from '../features/home/HomeScreen';

@@ -1,3 +1,4 @@
+import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import type { Permission, PermissionStatus } from './Services';
 import { useAsyncValue } from './useAsyncValue';
@@ -12,6 +13,8 @@ export function usePermission(permission: Permission): PermissionState {
   const { value: status, reloadValue } = useAsyncValue(
     useCallback(() => permission.getPermission(), [permission]),
   );
+  // Another screen can have shown the prompt.
+  useFocusEffect(reloadValue);
   const requestPermission = useCallback(
     () => permission.requestPermission().finally(reloadValue),
     [permission, reloadValue],

@@ -16,7 +16,7 @@ function addRetentionDay() {
   }));
 }
 
-const getRetentionDays = () => appStore.store.getValue('settings').retentionDays;
+const getRetentionDays = () => appStore.store.getValue('retentionDays');
 
 test('concurrent updates each start from the previous result', async () => {
   await appStore.loadFromEngine();

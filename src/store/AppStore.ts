@@ -1,54 +1,39 @@
-import { createStore } from 'tinybase/store';
+import { createStore } from 'tinybase/store/with-schemas';
 import {
   getStorageErrorCode,
   type Configuration,
   type DeviceState,
-  type EventChanges,
   type RelayClient,
-  type StorageErrorCode,
   type Unsubscribe,
 } from '../../modules/relay';
 import type { SystemServices } from '../services/Services';
-import { EventCache } from './EventCache';
 import { SerialQueue } from './SerialQueue';
-import { replaceTable } from './replaceTable';
-
-export type LoadState =
-  { status: 'loading' | 'loaded' } | { status: 'failed'; storageError: StorageErrorCode };
-
-export type PhoneState = Omit<DeviceState, 'buttons'> & { isOnline: boolean };
+import { valuesSchema } from './schema';
 
 export const initialConfiguration: Configuration = {
   settings: {
-    notifyOnFailure: true,
-    notifyOnDelivery: false,
-    retentionDays: 7,
-    firstRunDone: false,
+    notifyOnFailure: valuesSchema.notifyOnFailure.default,
+    notifyOnDelivery: valuesSchema.notifyOnDelivery.default,
+    retentionDays: valuesSchema.retentionDays.default,
+    firstRunDone: valuesSchema.firstRunDone.default,
   },
   buttons: [],
 };
 
 /** The TinyBase store that screens read. The engine is its persistence. */
 export class AppStore {
-  readonly store = createStore().setValues({
-    loadState: { status: 'loading' } satisfies LoadState,
-    isOnline: true,
-  });
-  readonly eventCache: EventCache;
+  readonly store = createStore().setValuesSchema(valuesSchema);
   private readonly actionQueue = new SerialQueue();
   /** Null until it has been read, so that an unreadable configuration is never overwritten. */
   private configuration: Configuration | null = null;
   private deviceStateVersion = 0;
 
-  constructor(private readonly relay: RelayClient) {
-    this.eventCache = new EventCache(this.store, relay);
-  }
+  constructor(private readonly relay: RelayClient) {}
 
   /** Loads the store, and keeps it current until the returned function is called. */
   startSync(system: SystemServices): Unsubscribe {
     const subscriptions = [
       this.relay.subscribeToDeviceState((state) => this.writeDeviceState(state)),
-      this.relay.subscribeToEvents((changes) => this.applyEventChanges(changes)),
       system.subscribeToNetwork((isOnline) => this.store.setValue('isOnline', isOnline)),
       system.subscribeToAppState((appState) => {
         if (appState === 'active') void this.loadFromEngine();
@@ -58,7 +43,7 @@ export class AppStore {
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }
 
-  /** Never rejects: the `loadState` value reports the outcome. */
+  /** Never rejects: the store's values report the outcome. */
   loadFromEngine(): Promise<void> {
     return this.actionQueue.runTask(() => this.readEngineState());
   }
@@ -76,7 +61,6 @@ export class AppStore {
         const nextConfiguration = await getNextConfiguration(this.configuration);
         await this.relay.setConfiguration(nextConfiguration);
         this.writeConfiguration(nextConfiguration);
-        void this.loadLastEvents();
       } finally {
         await this.deleteUnusedSecrets();
       }
@@ -89,6 +73,7 @@ export class AppStore {
         await this.relay.deleteAllData();
       } finally {
         // A failed deletion can be partial, so the engine is read in either case.
+        this.configuration = null;
         await this.readEngineState();
       }
     });
@@ -101,16 +86,14 @@ export class AppStore {
         this.readDeviceState(),
       ]);
       this.writeConfiguration(configuration ?? initialConfiguration);
-      await Promise.all([this.eventCache.reloadEvents(), this.eventCache.loadLastEvents()]);
     } catch (error) {
-      this.configuration = null;
-      this.writeLoadState({
-        status: 'failed',
-        storageError: getStorageErrorCode(error) ?? 'ioError',
-      });
+      const storageError = getStorageErrorCode(error) ?? 'ioError';
+      // Open screens stay mounted: the configuration that they show is still the saved one.
+      if (this.configuration) this.store.setValue('storageError', storageError);
+      else this.store.setPartialValues({ loadStatus: 'failed', loadError: storageError });
       return;
     }
-    this.writeLoadState({ status: 'loaded' });
+    this.store.setValue('loadStatus', 'loaded');
     await this.deleteUnusedSecrets();
   }
 
@@ -121,46 +104,18 @@ export class AppStore {
     if (this.deviceStateVersion === requestedVersion) this.writeDeviceState(state);
   }
 
-  private applyEventChanges(changes: EventChanges): void {
-    this.eventCache.applyChanges(changes);
-    if (changes.deletedEventIds.length > 0) void this.loadLastEvents();
-  }
-
-  /** A failure is ignored: the engine reports it as `DeviceState.storageError`. */
-  private async loadLastEvents(): Promise<void> {
-    await this.eventCache.loadLastEvents().catch(() => {});
-  }
-
   /** A failure is ignored: it does not undo a save, and the next action or launch tries again. */
   private async deleteUnusedSecrets(): Promise<void> {
     await this.relay.deleteUnusedSecrets().catch(() => {});
   }
 
-  private writeLoadState(loadState: LoadState): void {
-    this.store.setValue('loadState', loadState);
-  }
-
   private writeConfiguration(configuration: Configuration): void {
     this.configuration = configuration;
-    this.store.transaction(() => {
-      this.store.setValue('settings', configuration.settings);
-      replaceTable(
-        this.store,
-        'buttons',
-        configuration.buttons.map((button) => [button.id, button]),
-      );
-    });
+    this.store.setPartialValues({ ...configuration.settings, buttons: configuration.buttons });
   }
 
-  private writeDeviceState({ buttons, bluetoothState, storageError }: DeviceState): void {
+  private writeDeviceState({ buttons, ...phoneState }: DeviceState): void {
     this.deviceStateVersion += 1;
-    this.store.transaction(() => {
-      this.store.setPartialValues({ bluetoothState, storageError });
-      replaceTable(
-        this.store,
-        'buttonStates',
-        buttons.map((state) => [state.id, state]),
-      );
-    });
+    this.store.setPartialValues({ ...phoneState, buttonStates: buttons });
   }
 }

@@ -1,7 +1,7 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { Provider } from 'tinybase/ui-react';
 import { useServices } from '../services/ServicesContext';
 import { AppStore } from './AppStore';
+import { Provider } from './schema';
 
 const AppStoreContext = createContext<AppStore | null>(null);
 
@@ -12,9 +12,7 @@ export function AppStoreProvider({ children }: { children: ReactNode }): ReactNo
 
   return (
     <AppStoreContext value={appStore}>
-      <Provider store={appStore.store} indexes={appStore.eventCache.indexes}>
-        {children}
-      </Provider>
+      <Provider store={appStore.store}>{children}</Provider>
     </AppStoreContext>
   );
 }

@@ -1,64 +1,56 @@
-// Typed reads of the store. Its rows are the engine's messages, which RelayClient has validated.
+// TinyBase does not type an array's elements, so the engine's own schemas parse them.
 import { useMemo } from 'react';
-import { useCell, useRow, useTable, useValue } from 'tinybase/ui-react';
-import type {
-  ButtonConfiguration,
-  ButtonState,
-  DeliveryErrorCode,
-  RelayEvent,
-  Settings,
+import {
+  configurationSchema,
+  deviceStateSchema,
+  type ButtonConfiguration,
+  type ButtonState,
+  type DeviceState,
+  type Settings,
 } from '../../modules/relay';
-import type { LoadState, PhoneState } from './AppStore';
+import { useValue } from './schema';
 
-export function useLoadState(): LoadState {
-  return useValue('loadState') as LoadState;
-}
+/** A button's configuration, with the status that the engine derived for it. */
+export interface ButtonSummary extends ButtonConfiguration, ButtonState {}
 
 export function useSettings(): Settings {
-  return useValue('settings') as Settings;
+  return {
+    notifyOnFailure: useValue('notifyOnFailure'),
+    notifyOnDelivery: useValue('notifyOnDelivery'),
+    retentionDays: useValue('retentionDays'),
+    firstRunDone: useValue('firstRunDone'),
+  };
 }
 
-export function usePhoneState(): PhoneState {
+export function usePhoneState(): Omit<DeviceState, 'buttons'> & { isOnline: boolean } {
   return {
     bluetoothState: useValue('bluetoothState'),
     // TinyBase's hooks return undefined for a null value.
     storageError: useValue('storageError') ?? null,
     isOnline: useValue('isOnline'),
-  } as PhoneState;
+  };
 }
 
-/** Returns the buttons in the order in which they were paired. */
+/** Returns the buttons in the order in which they were first paired. */
 export function useButtons(): ButtonConfiguration[] {
-  const buttonsById = useTable('buttons') as Record<string, ButtonConfiguration>;
-  return useMemo(
-    () =>
-      Object.values(buttonsById).sort((a, b) => Date.parse(a.pairedAt) - Date.parse(b.pairedAt)),
-    [buttonsById],
-  );
+  const buttons = useValue('buttons');
+  return useMemo(() => configurationSchema.shape.buttons.parse(buttons), [buttons]);
 }
 
 export function useButton(buttonId: string | undefined): ButtonConfiguration | undefined {
   return useButtons().find((button) => button.id === buttonId);
 }
 
-/** Keyed by button id. */
-export function useButtonStates(): Record<string, ButtonState> {
-  return useTable('buttonStates') as Record<string, ButtonState>;
+export function useButtonSummaries(): ButtonSummary[] {
+  const buttons = useButtons();
+  const states = deviceStateSchema.shape.buttons.parse(useValue('buttonStates'));
+  return buttons.flatMap((button) => {
+    // The engine reports a removed button's absence before the new configuration is shown.
+    const state = states.find(({ id }) => id === button.id);
+    return state ? { ...button, ...state } : [];
+  });
 }
 
-/** Keyed by button id. */
-export function useLastEvents(): Record<string, RelayEvent> {
-  return useTable('lastEvents') as Record<string, RelayEvent>;
-}
-
-/** Returns undefined unless the event is in the cache; `useEventIds` loads it. */
-export function useEvent(eventId: string): RelayEvent | undefined {
-  const row = useRow('events', eventId);
-  return 'id' in row ? (row as RelayEvent) : undefined;
-}
-
-/** Returns why the queue that holds `event` is waiting. Only a queued event subscribes to it. */
-export function useWaitReason(event: RelayEvent | undefined): DeliveryErrorCode | undefined {
-  const buttonId = event?.status === 'queued' ? event.buttonId : '';
-  return (useCell('buttonStates', buttonId, 'waitReason') as DeliveryErrorCode | null) ?? undefined;
+export function useButtonSummary(buttonId: string): ButtonSummary | undefined {
+  return useButtonSummaries().find((button) => button.id === buttonId);
 }

@@ -33,6 +33,6 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, minWidth: 0 },
+  text: { flexShrink: 1 },
   centered: { textAlign: 'center' },
 });

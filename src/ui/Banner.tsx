@@ -8,6 +8,8 @@ import { useAnnouncement } from './useAnnouncement';
 
 export interface BannerProps {
   icon: IconStyle;
+  /** A line above the title. */
+  caption?: string;
   title: string;
   message?: string;
   /** Rows below the message. */
@@ -15,13 +17,18 @@ export interface BannerProps {
 }
 
 /** A banner or an inline result. VoiceOver announces its title when it appears or changes. */
-export function Banner({ icon, title, message, children }: BannerProps): ReactNode {
+export function Banner({ icon, caption, title, message, children }: BannerProps): ReactNode {
   useAnnouncement(title);
   return (
     <ListGroup>
-      <View accessible role="alert" style={styles.notice}>
+      <View accessible role="alert" style={styles.content}>
         <Icon {...icon} size={22} />
         <View style={styles.text}>
+          {caption ? (
+            <AppText variant="caption" color="secondaryText">
+              {caption}
+            </AppText>
+          ) : null}
           <AppText variant="headline">{title}</AppText>
           {message !== undefined && (
             <AppText variant="subheadline" color="secondaryText">
@@ -36,6 +43,11 @@ export function Banner({ icon, title, message, children }: BannerProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: 12, paddingHorizontal: metrics.margin, paddingVertical: 14 },
+  content: {
+    flexDirection: 'row',
+    gap: 12,
+    paddingHorizontal: metrics.margin,
+    paddingVertical: 14,
+  },
   text: { flex: 1, gap: 2 },
 });

@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import { metrics, useColors } from './theme';
 
 export interface ListRowProps {
-  /** Makes the cell one VoiceOver element. A cell with `onPress` is always one. */
+  /** Makes the row one VoiceOver element. A row with `onPress` is always one. */
   accessibilityLabel?: string;
   accessibilityHint?: string;
   /** Drawn at the trailing edge. */
@@ -35,7 +35,7 @@ export function ListRow({
       <View
         accessible={accessibilityLabel !== undefined}
         aria-label={accessibilityLabel}
-        style={styles.cell}
+        style={styles.row}
       >
         {content}
       </View>
@@ -47,20 +47,20 @@ export function ListRow({
       aria-label={accessibilityLabel}
       accessibilityHint={accessibilityHint}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.cell, pressed && { backgroundColor: colors.pressedRow }]}
+      style={({ pressed }) => [styles.row, pressed && { backgroundColor: colors.pressedRow }]}
     >
       {content}
     </Pressable>
   );
 }
 
-/** The accessory of a cell that opens another screen. */
+/** The accessory of a row that opens another screen. */
 export function DisclosureIndicator(): ReactNode {
   return <Icon symbol="chevron.right" color="secondaryText" size={13} />;
 }
 
 const styles = StyleSheet.create({
-  cell: {
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

@@ -15,7 +15,7 @@ interface StatusHeaderProps {
   message?: string;
 }
 
-/** The centered picture and sentence that a screen leads with. */
+/** The centered illustration, title and message at the top of a screen. */
 export function StatusHeader({
   icon,
   illustration,
@@ -24,15 +24,15 @@ export function StatusHeader({
   message,
 }: StatusHeaderProps): ReactNode {
   return (
-    <View style={styles.statement}>
+    <View style={styles.header}>
       <View style={styles.illustration}>
         {icon ? <Icon {...icon} size={48} maxScale={1} /> : illustration}
       </View>
-      {caption !== undefined && (
-        <AppText variant="headline" color="secondaryText" isCentered>
+      {caption ? (
+        <AppText variant="caption" color="secondaryText" isCentered>
           {caption}
         </AppText>
-      )}
+      ) : null}
       <AppText role="heading" variant="title" dynamicTypeRamp="title2" isCentered>
         {title}
       </AppText>
@@ -52,6 +52,6 @@ export function AnnouncedStatusHeader(props: StatusHeaderProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  statement: { gap: 4, paddingHorizontal: metrics.margin, paddingTop: 8 },
+  header: { gap: 4, paddingHorizontal: metrics.margin, paddingTop: 8 },
   illustration: { alignItems: 'center', marginBottom: 10 },
 });

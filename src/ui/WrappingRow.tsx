@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 /** Puts its children at both ends of a line, and stacks them when they do not fit. */
 export function WrappingRow({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.line}>{children}</View>;
+  return <View style={styles.row}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
-  line: {
+  row: {
     flexDirection: 'row',
     flexShrink: 1,
     flexWrap: 'wrap',

@@ -18,7 +18,6 @@ function createScreenOptions(backgroundColor: string): NativeStackNavigationOpti
     contentStyle: { backgroundColor },
     headerStyle: hasSystemHeaderBackground ? undefined : { backgroundColor },
     headerShadowVisible: false,
-    headerTitleAlign: 'center',
   };
 }
 

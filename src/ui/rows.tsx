@@ -12,9 +12,9 @@ interface ValueRowProps extends Pick<ListRowProps, 'accessibilityHint' | 'access
   isCode?: boolean;
 }
 
-export function ValueRow({ label, value, isCode, ...cellProps }: ValueRowProps): ReactNode {
+export function ValueRow({ label, value, isCode, ...rowProps }: ValueRowProps): ReactNode {
   return (
-    <ListRow accessibilityLabel={`${label}, ${value}`} {...cellProps}>
+    <ListRow accessibilityLabel={`${label}, ${value}`} {...rowProps}>
       <WrappingRow>
         <AppText>{label}</AppText>
         <AppText variant={isCode ? 'code' : 'body'} color="secondaryText">

@@ -74,6 +74,7 @@ export const textStyles = StyleSheet.create({
   title: { fontSize: 22, lineHeight: 28, fontWeight: '700' },
   headline: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
   body: { fontSize: 17, lineHeight: 22 },
+  caption: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
   subheadline: { fontSize: 15, lineHeight: 20 },
   footnote: { fontSize: 13, lineHeight: 18 },
   code: { fontSize: 13, lineHeight: 19, fontFamily: 'Menlo' },

@@ -11,8 +11,8 @@ export function useErrorAlert(title: string): (error: unknown) => void {
 }
 
 /**
- * Wraps what a tap starts. `runAction` ignores calls while `action` is running, so a double tap
- * acts once, and shows an alert titled `failureTitle` if `action` rejects.
+ * Wraps an asynchronous press handler. `runAction` ignores calls while `action` is running, so a
+ * double tap acts once, and shows an alert titled `failureTitle` if `action` rejects.
  */
 export function useAction<Arguments extends unknown[]>(
   failureTitle: string,

@@ -4,38 +4,47 @@ import type { SymbolName } from '../../services/SymbolName';
 import { AppText } from '../../ui/AppText';
 import { ButtonIllustration } from '../../ui/ButtonIllustration';
 import { Icon, type IconStyle } from '../../ui/Icon';
+import { joinParts } from '../../ui/format';
 import { useColors } from '../../ui/theme';
 import type { DeliveryStatus } from './deliveryStatus';
 
-const nodeSize = 52;
+const nodeSize = 44;
 
-const pathDescriptions = {
-  bluetooth: 'Presses stop between the button and this iPhone',
-  internet: 'Presses stop between this iPhone and the server',
-  none: 'Presses go from the button through this iPhone to the server',
-};
-
-/** Draws the button, the phone and the server on a line, dashed where presses stop. */
-export function DeliveryPath({
-  icon,
-  brokenLink,
-}: Pick<DeliveryStatus, 'icon' | 'brokenLink'>): ReactNode {
-  const isBluetoothBroken = brokenLink === 'bluetooth';
+/** Draws the button, the phone and the server on a line. Each failed connection is dashed. */
+export function DeliveryPath({ statuses }: { statuses: DeliveryStatus[] }): ReactNode {
+  const bluetoothFailure = statuses.find((status) => status.failedConnection === 'bluetooth');
+  const internetFailure = statuses.find((status) => status.failedConnection === 'internet');
+  const failureText = joinParts(
+    [
+      bluetoothFailure && 'between the button and this iPhone',
+      internetFailure && 'between this iPhone and the server',
+    ],
+    ', and ',
+  );
+  // A past failure puts no symbol on a connection that works.
+  const healthyStatus = statuses.find((status) => status.buttons.length === 0);
   return (
     <View
       accessible
       role="img"
-      aria-label={pathDescriptions[brokenLink ?? 'none']}
+      aria-label={
+        failureText
+          ? `Presses stop ${failureText}`
+          : 'Presses go from the button through this iPhone to the server'
+      }
       style={styles.path}
     >
       <PathNode label="Button">
         <ButtonIllustration size={nodeSize} />
       </PathNode>
-      <PathLink icon={isBluetoothBroken ? icon : undefined} isDashed={isBluetoothBroken} />
+      <PathConnection icon={bluetoothFailure?.icon} isDashed={bluetoothFailure !== undefined} />
       <PathNode label="iPhone">
         <CircledSymbol symbol="iphone" />
       </PathNode>
-      <PathLink icon={isBluetoothBroken ? undefined : icon} isDashed={brokenLink === 'internet'} />
+      <PathConnection
+        icon={(internetFailure ?? healthyStatus)?.icon}
+        isDashed={internetFailure !== undefined}
+      />
       <PathNode label="Server">
         <CircledSymbol symbol="server.rack" />
       </PathNode>
@@ -59,17 +68,16 @@ function CircledSymbol({ symbol }: { symbol: SymbolName }): ReactNode {
   const borderColor = useColors().accent;
   return (
     <View style={[styles.circle, { borderColor }]}>
-      <Icon symbol={symbol} color="accent" size={26} maxScale={1} />
+      <Icon symbol={symbol} color="accent" size={22} maxScale={1} />
     </View>
   );
 }
 
-function PathLink({ icon, isDashed }: { icon?: IconStyle; isDashed: boolean }): ReactNode {
+function PathConnection({ icon, isDashed }: { icon?: IconStyle; isDashed: boolean }): ReactNode {
   const backgroundColor = useColors()[isDashed && icon ? icon.color : 'accent'];
   const segment = <View style={[styles.segment, { backgroundColor }]} />;
   const halfLine = isDashed ? (
     <View style={styles.dashes}>
-      {segment}
       {segment}
       {segment}
     </View>
@@ -77,9 +85,9 @@ function PathLink({ icon, isDashed }: { icon?: IconStyle; isDashed: boolean }): 
     segment
   );
   return (
-    <View style={styles.link}>
+    <View style={styles.connection}>
       {halfLine}
-      {icon && <Icon {...icon} size={26} maxScale={1} />}
+      {icon && <Icon {...icon} size={22} maxScale={1} />}
       {halfLine}
     </View>
   );
@@ -96,7 +104,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  link: { flex: 1, flexDirection: 'row', alignItems: 'center', height: nodeSize },
-  dashes: { flex: 1, flexDirection: 'row', gap: 3, paddingHorizontal: 3 },
+  connection: { flex: 1, flexDirection: 'row', alignItems: 'center', height: nodeSize },
+  dashes: { flex: 1, flexDirection: 'row', gap: 4, paddingHorizontal: 2 },
   segment: { flex: 1, height: 2 },
 });

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import { useAppStore } from '../../store/AppStoreProvider';
+import type { ButtonSummary } from '../../store/selectors';
 import { ListGroup } from '../../ui/ListGroup';
 import { joinParts } from '../../ui/format';
 import { returnToHome } from '../../ui/navigation';
 import { ActionRow } from '../../ui/rows';
 import { saveFailureTitle, useAction } from '../../ui/useAction';
 import { unpairButton } from './actions';
-import type { ButtonSummary } from './deliveryStatus';
 import { describeUnbinding, useUnbind } from './useUnbind';
 
 export function RemovalSection({ button }: { button: ButtonSummary }): ReactNode {

@@ -1,32 +1,34 @@
-import { useState, type ReactNode } from 'react';
-import { pressTypes, type PressType, type TestResult } from '../../../modules/relay';
+import type { ReactNode } from 'react';
+import { pressTypes, type TestResult } from '../../../modules/relay';
 import { useServices } from '../../services/ServicesContext';
+import type { ButtonSummary } from '../../store/selectors';
 import { ActionButton } from '../../ui/ActionButton';
 import { Banner } from '../../ui/Banner';
 import { statusIcons } from '../../ui/Icon';
+import { OpenSettingsRow } from '../../ui/OpenSettingsRow';
 import { TextRow, ValueRow } from '../../ui/rows';
 import { useAction } from '../../ui/useAction';
 import { getEventMessage } from '../events/deliveryMessages';
 import { eventTypeLabels, formatResponse } from '../events/eventLabels';
+import { FirstSetupBanner } from './FirstSetupBanner';
+import { testFailureTitle, useTestFire } from './useTestFire';
 
-const failureTitle = "Couldn't send the test";
+interface TestFireProps {
+  button: ButtonSummary;
+  /** Whether the screen shows a problem of the button or the phone. */
+  hasProblem: boolean;
+}
 
-export function TestFire({ buttonId }: { buttonId: string }): ReactNode {
-  const { relay, dialogs, system } = useServices();
-  const [result, setResult] = useState<TestResult | null>(null);
+export function TestFire({ button, hasProblem }: TestFireProps): ReactNode {
+  const { dialogs } = useServices();
+  const { latestTest, isSending, sendTest } = useTestFire(button.id);
+  const isTestUndelivered = latestTest !== null && latestTest.result?.event.status !== 'delivered';
 
-  const [sendTestEvent, isSending] = useAction(failureTitle, async (type: PressType) => {
-    setResult(null);
-    const testResult = await relay.sendTestEvent(buttonId, type);
-    setResult(testResult);
-    system.playHaptic(testResult.event.status === 'delivered' ? 'success' : 'error');
-  });
-
-  const [chooseType] = useAction(failureTitle, async () => {
+  const [chooseType] = useAction(testFailureTitle, async () => {
     const labels = pressTypes.map((type) => eventTypeLabels[type]);
     const index = await dialogs.chooseOption({ title: 'Send a test of', labels });
     const type = index === null ? undefined : pressTypes[index];
-    if (type) sendTestEvent(type);
+    if (type) sendTest(type);
   });
 
   return (
@@ -38,21 +40,30 @@ export function TestFire({ buttonId }: { buttonId: string }): ReactNode {
         isBusy={isSending}
         onPress={chooseType}
       />
-      {result && <TestResultBanner {...result} />}
+      {latestTest?.result && <TestResultBanner result={latestTest.result} button={button} />}
+      {!hasProblem && !isTestUndelivered && <FirstSetupBanner button={button} />}
     </>
   );
 }
 
-function TestResultBanner({ event, responsePreview }: TestResult): ReactNode {
+function TestResultBanner({
+  result,
+  button,
+}: {
+  result: TestResult;
+  button: ButtonSummary;
+}): ReactNode {
+  const { event, message, responsePreview } = result;
   const isDelivered = event.status === 'delivered';
   return (
     <Banner
       icon={isDelivered ? statusIcons.success : statusIcons.failure}
       title={isDelivered ? 'Test delivered' : 'Test failed'}
-      message={isDelivered ? undefined : getEventMessage(event)}
+      message={isDelivered ? (message ?? undefined) : getEventMessage(event, button)}
     >
       {event.httpStatus !== null && <ValueRow label="Response" value={formatResponse(event)} />}
       {responsePreview ? <TextRow text={responsePreview} isCode /> : null}
+      {event.errorCode === 'localNetworkDenied' && <OpenSettingsRow />}
     </Banner>
   );
 }

@@ -1,6 +1,21 @@
 import type { ButtonState } from '../../../modules/relay';
 import type { IconLabelProps } from '../../ui/IconLabel';
 
+export const bluetoothMessages = {
+  poweredOff: {
+    title: 'Bluetooth is off',
+    message: 'Turn on Bluetooth in Control Center or Settings, then come back to Button Relay.',
+  },
+  unauthorized: {
+    title: "Bluetooth isn't allowed",
+    message: 'Allow Button Relay to use Bluetooth in Settings.',
+  },
+  unsupported: {
+    title: "Bluetooth isn't available",
+    message: "This device can't connect to Bluetooth buttons.",
+  },
+};
+
 export const connectionLabels: Record<ButtonState['connectionState'], IconLabelProps> = {
   connected: {
     symbol: 'antenna.radiowaves.left.and.right',

@@ -1,148 +1,149 @@
-import type { ButtonConfiguration, ButtonState, RelayEvent } from '../../../modules/relay';
-import type { PhoneState } from '../../store/AppStore';
+// Puts the engine's `ButtonState` into words. Whether something is wrong is the engine's decision.
+import type { StorageErrorCode } from '../../../modules/relay';
+import type { ButtonSummary } from '../../store/selectors';
 import { statusIcons, type IconStyle } from '../../ui/Icon';
-import { formatCount } from '../../ui/format';
-import { explainError, getEventMessage, getWaitMessage } from '../events/deliveryMessages';
+import { formatDuration } from '../../ui/format';
+import { describeError } from '../events/deliveryMessages';
+import { formatPressCount } from '../events/eventLabels';
 
-/** Everything that decides whether a button's presses are getting through. */
-export interface ButtonSummary extends ButtonConfiguration, ButtonState {
-  lastEvent: RelayEvent | undefined;
-  areSecretsMissing: boolean;
+const { success, sending, waiting, warning, failure } = statusIcons;
+const defaultTtlSeconds = 86_400;
+
+/** In display order: a present condition comes before a past failure. */
+const statusDescriptions = {
+  storageError: {
+    icon: failure,
+    title: "Presses can't be saved",
+    message: "Button Relay can't use this iPhone's storage.",
+  },
+  bluetoothUnavailable: { icon: failure, title: "Presses can't reach this iPhone" },
+  pairingLost: {
+    icon: failure,
+    title: 'Pairing lost',
+    message: 'The button was reset, or this iPhone forgot it. Its name and setup code are kept.',
+  },
+  secretsMissing: {
+    icon: failure,
+    title: 'Setup code missing',
+    message: "It's no longer on this iPhone. Unbind the endpoint, then scan a setup code.",
+  },
+  waiting: { icon: waiting, title: '{presses} waiting' },
+  notConnected: {
+    icon: warning,
+    title: 'Button not connected',
+    message: 'Bring it near this iPhone. Recent presses are sent when it reconnects.',
+  },
+  noEndpoint: {
+    icon: warning,
+    title: 'No setup code yet',
+    message: "Presses have nowhere to go until you scan your provider's code.",
+  },
+  offline: { icon: waiting, title: 'Presses will wait' },
+  requestFailed: { icon: failure, title: 'Last delivery failed' },
+  outstanding: { icon: failure, title: '{presses} not delivered' },
+  sending: {
+    icon: sending,
+    title: 'Sending {presses}',
+    message: 'Waiting for the server to answer.',
+  },
+  delivering: {
+    icon: success,
+    title: 'Presses are getting through',
+    message: 'Nothing is waiting to be sent.',
+  },
+  ready: {
+    icon: success,
+    title: 'Ready for a press',
+    message: 'It works with this iPhone locked and in your pocket.',
+  },
+};
+
+interface Condition {
+  kind: keyof typeof statusDescriptions;
+  message?: string;
+  /** Replaces `{presses}` in the title. */
+  pressCount?: number;
+  /** From the button to the phone, or from the phone to the server. */
+  failedConnection?: 'bluetooth' | 'internet';
 }
 
-export interface DeliveryStatus {
+export interface DeliveryStatus extends Condition {
   icon: IconStyle;
   title: string;
-  message: string;
-  /** The link at which presses stop: from the button to the phone, or from there to the server. */
-  brokenLink?: 'bluetooth' | 'internet';
-  repair?: 'pair' | 'unbindAndScan' | 'openLastEvent';
+  /** The buttons that have this problem. Empty if the status is about no particular button. */
+  buttons: ButtonSummary[];
 }
 
-type StatusRule = (button: ButtonSummary, phone: PhoneState) => DeliveryStatus | false;
+function getServerCondition(button: ButtonSummary): Condition | null {
+  const { serverProblem, pendingCount, latestFailure, binding } = button;
+  if (!serverProblem) return null;
+  const { errorCode } = serverProblem;
+  if (errorCode === 'noEndpoint' || errorCode === 'secretsMissing') return { kind: errorCode };
 
-function formatPressCount(count: number): string {
-  return formatCount(count, 'press', 'presses');
-}
-
-/** The conditions that stop or delay presses, the most urgent first. */
-const statusRules: StatusRule[] = [
-  (_button, { storageError }) =>
-    storageError !== null && {
-      icon: statusIcons.failure,
-      title: "Presses can't be saved",
-      message: "Button Relay can't use this iPhone's storage.",
-      brokenLink: 'internet',
-    },
-  ({ isPairingLost }) =>
-    isPairingLost && {
-      icon: statusIcons.failure,
-      title: 'Pairing lost',
-      message: 'The button was reset, or this iPhone forgot it. Its name and setup code are kept.',
-      brokenLink: 'bluetooth',
-      repair: 'pair',
-    },
-  ({ areSecretsMissing, waitReason }) =>
-    (areSecretsMissing || waitReason === 'secretsMissing') && {
-      icon: statusIcons.failure,
-      title: 'Setup code missing',
-      message: "It's no longer on this iPhone. Unbind the endpoint, then scan the code again.",
-      brokenLink: 'internet',
-      repair: 'unbindAndScan',
-    },
-  ({ pendingCount, waitReason }) =>
-    pendingCount > 0 &&
-    waitReason !== null && {
-      icon: statusIcons.waiting,
-      title: `${formatPressCount(pendingCount)} waiting`,
-      message: getWaitMessage({ errorCode: waitReason }),
-      brokenLink: 'internet',
-    },
-  (_button, { bluetoothState }) =>
-    bluetoothState !== 'poweredOn' &&
-    bluetoothState !== 'unknown' && {
-      icon: statusIcons.failure,
-      title: "Presses can't reach this iPhone",
-      message: 'Buttons need Bluetooth.',
-      brokenLink: 'bluetooth',
-    },
-  getLastFailureStatus,
-  ({ binding }) =>
-    binding === null && {
-      icon: statusIcons.warning,
-      title: 'No setup code yet',
-      message: "Presses have nowhere to go until you scan your provider's code.",
-      brokenLink: 'internet',
-    },
-  ({ connectionState }) =>
-    connectionState !== 'connected' && {
-      icon: statusIcons.warning,
-      title: 'Button not connected',
-      message: 'Bring it near this iPhone. Recent presses are sent when it reconnects.',
-      brokenLink: 'bluetooth',
-    },
-  (_button, { isOnline }) =>
-    !isOnline && {
-      icon: statusIcons.waiting,
-      title: 'Presses will wait',
-      message: "They're saved, and go out when this iPhone is back online.",
-      brokenLink: 'internet',
-    },
-  ({ pendingCount }) =>
-    pendingCount > 0 && {
-      icon: statusIcons.sending,
-      title: `Sending ${formatPressCount(pendingCount)}`,
-      message: 'Waiting for the server to answer.',
-    },
-];
-
-function getLastFailureStatus({ binding, lastEvent }: ButtonSummary): DeliveryStatus | false {
-  if (!binding || lastEvent?.status !== 'failed') return false;
-  const title = lastEvent.type === 'test' ? 'Last test failed' : 'Last press failed';
-  const repair = 'openLastEvent';
-  if (Date.parse(lastEvent.occurredAt) >= Date.parse(binding.updatedAt)) {
-    const message = getEventMessage(lastEvent);
-    return { icon: statusIcons.failure, title, message, brokenLink: 'internet', repair };
+  const { cause, waitSuggestion, recoverySuggestion } = describeError(serverProblem, button);
+  if (pendingCount > 0 && waitSuggestion) {
+    return { kind: 'waiting', message: `${cause} ${waitSuggestion}`, pressCount: pendingCount };
   }
-  const { errorCode } = lastEvent;
-  if (errorCode === null || errorCode === 'noEndpoint') return false;
-  // `errorCode` is from the previous setup code, or from a resend under the current one.
-  const { cause } = explainError({ ...lastEvent, errorCode });
-  const message = `${cause} The press is from before this setup code was scanned. Resend it, or press again.`;
-  return { icon: statusIcons.warning, title, message, repair };
+  if (errorCode === 'offline') {
+    const ttl = formatDuration(binding?.ttlSeconds ?? defaultTtlSeconds);
+    return {
+      kind: 'offline',
+      message: `A press fails if this iPhone stays offline for ${ttl}. ${waitSuggestion}`,
+    };
+  }
+  // Outstanding presses with the same cause share one status with it.
+  const isOutstanding = latestFailure && describeError(latestFailure.problem).cause === cause;
+  return {
+    kind: isOutstanding ? 'outstanding' : 'requestFailed',
+    message: `${cause} ${recoverySuggestion}`,
+    pressCount: button.outstandingPressCount,
+  };
 }
 
-function hasDeliveredWithCurrentCode({ binding, lastEvent }: ButtonSummary): boolean {
-  if (!binding || !lastEvent?.deliveredAt) return false;
-  return Date.parse(lastEvent.deliveredAt) >= Date.parse(binding.updatedAt);
+function listProblems(button: ButtonSummary): Condition[] {
+  const { buttonProblem, latestFailure, outstandingPressCount: pressCount } = button;
+  const serverCondition = getServerCondition(button);
+  const problems: Condition[] = [];
+  if (buttonProblem) problems.push({ kind: buttonProblem, failedConnection: 'bluetooth' });
+  if (serverCondition) problems.push({ ...serverCondition, failedConnection: 'internet' });
+  if (latestFailure && serverCondition?.kind !== 'outstanding') {
+    const message = `Last failure: ${describeError(latestFailure.problem).cause}`;
+    problems.push({ kind: 'outstanding', message, pressCount });
+  }
+  return problems;
 }
 
-const deliveringStatus: DeliveryStatus = {
-  icon: statusIcons.success,
-  title: 'Presses are getting through',
-  message: 'Nothing is waiting to be sent.',
-};
+function createStatus(condition: Condition, buttons: ButtonSummary[] = []): DeliveryStatus {
+  const description = statusDescriptions[condition.kind];
+  const title = description.title.replace('{presses}', formatPressCount(condition.pressCount ?? 0));
+  return { ...description, ...condition, title, buttons };
+}
 
-const readyStatus: DeliveryStatus = {
-  icon: statusIcons.success,
-  title: 'Ready for a press',
-  message: 'It works with this iPhone locked and in your pocket.',
-};
+function getHealthyCondition(buttons: ButtonSummary[]): Condition {
+  const pressCount = buttons.reduce((sum, button) => sum + button.pendingCount, 0);
+  if (pressCount > 0) return { kind: 'sending', pressCount };
+  return { kind: buttons.some((button) => button.hasDelivered) ? 'delivering' : 'ready' };
+}
 
-/** Returns the most urgent status among `buttons`, and the buttons whose presses it affects. */
-export function getDeliveryStatus(
+/** Returns a status for each distinct problem of `buttons`, or one that says there is none. */
+export function listDeliveryStatuses(
   buttons: ButtonSummary[],
-  phone: PhoneState,
-): DeliveryStatus & { affectedButtons: ButtonSummary[] } {
-  for (const getStatus of statusRules) {
-    const affectedButtons = buttons.filter((button) => getStatus(button, phone));
-    const [firstButton] = affectedButtons;
-    const pendingCount = affectedButtons.reduce((sum, button) => sum + button.pendingCount, 0);
-    const status = firstButton && getStatus({ ...firstButton, pendingCount }, phone);
-    // A repair applies to one button at a time.
-    if (status)
-      return { ...status, affectedButtons: status.repair ? [firstButton] : affectedButtons };
+  storageError: StorageErrorCode | null,
+): DeliveryStatus[] {
+  const statusesByKey = new Map<string, DeliveryStatus>();
+  for (const button of buttons) {
+    for (const problem of listProblems(button)) {
+      const key = `${problem.kind}/${problem.message}`;
+      const previous = statusesByKey.get(key);
+      const pressCount = (previous?.pressCount ?? 0) + (problem.pressCount ?? 0);
+      const affectedButtons = [...(previous?.buttons ?? []), button];
+      statusesByKey.set(key, createStatus({ ...problem, pressCount }, affectedButtons));
+    }
   }
-  const hasDelivered = buttons.some(hasDeliveredWithCurrentCode);
-  return { ...(hasDelivered ? deliveringStatus : readyStatus), affectedButtons: [] };
+  const statuses = [...statusesByKey.values()];
+  if (storageError)
+    statuses.push(createStatus({ kind: 'storageError', failedConnection: 'internet' }));
+  if (statuses.length === 0) return [createStatus(getHealthyCondition(buttons))];
+  const kinds = Object.keys(statusDescriptions);
+  return statuses.sort((a, b) => kinds.indexOf(a.kind) - kinds.indexOf(b.kind));
 }

@@ -1,17 +1,23 @@
 import { useServices } from '../../services/ServicesContext';
 import { useAppStore } from '../../store/AppStoreProvider';
+import type { ButtonSummary } from '../../store/selectors';
 import { formatCount, joinParts } from '../../ui/format';
 import { saveFailureTitle, useAction } from '../../ui/useAction';
 import { unbindButton } from './actions';
-import type { ButtonSummary } from './deliveryStatus';
 
 /** Describes what both Unbind and Unpair do to the binding and the queue of `button`. */
-export function describeUnbinding({ binding, pendingCount }: ButtonSummary): string {
+export function describeUnbinding({
+  binding,
+  hasExchangedSecrets,
+  pendingCount,
+}: ButtonSummary): string {
   return joinParts(
     [
       binding && 'Its setup code is deleted from this iPhone.',
+      hasExchangedSecrets &&
+        "That code works only once, so you'll need a new card from your provider.",
       pendingCount > 0 &&
-        `${formatCount(pendingCount, 'waiting press', 'waiting presses')} won't be sent.`,
+        `${formatCount(pendingCount, 'waiting press', 'waiting presses')} will be cancelled.`,
     ],
     ' ',
   );

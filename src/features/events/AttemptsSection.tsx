@@ -25,7 +25,12 @@ function AttemptRow({ attempt }: { attempt: Attempt }): ReactNode {
   // The text of an `httpError` only repeats the status code.
   const errorText = attempt.errorCode !== 'httpError' && attempt.error;
   const details = joinParts(
-    [formatResponse(attempt), errorText, !attempt.isCounted && 'early retry, not counted'],
+    [
+      formatResponse(attempt),
+      errorText,
+      attempt.systemErrorCode !== null && `error ${attempt.systemErrorCode}`,
+      !attempt.isCounted && 'not counted',
+    ],
     ' · ',
   );
   return (

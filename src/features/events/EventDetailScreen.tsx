@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import type { ButtonState, EventDetail, RelayEvent } from '../../../modules/relay';
-import { useButtonStates, useWaitReason } from '../../store/selectors';
+import type { EventDetail } from '../../../modules/relay';
+import { useButtonSummary } from '../../store/selectors';
 import { ActionButton } from '../../ui/ActionButton';
 import { ListGroup } from '../../ui/ListGroup';
 import { MissingItemScreen } from '../../ui/MissingItemScreen';
+import { OpenSettingsRow } from '../../ui/OpenSettingsRow';
 import { Screen } from '../../ui/Screen';
 import { AnnouncedStatusHeader } from '../../ui/StatusHeader';
 import { formatTime } from '../../ui/format';
@@ -11,10 +12,11 @@ import { ValueRow } from '../../ui/rows';
 import { AttemptsSection } from './AttemptsSection';
 import { LoadStatus } from './LoadStatus';
 import { RequestSection } from './RequestSection';
+import { WaitTimeRow } from './WaitTimeRow';
 import { getEventMessage } from './deliveryMessages';
 import { eventStatusLabels, eventTypeLabels, formatResponse } from './eventLabels';
 import { useEventDetail } from './useEventDetail';
-import { useResend } from './useResend';
+import { useResendEvent } from './useResend';
 
 export function EventDetailScreen({ eventId }: { eventId: string }): ReactNode {
   const { status, value: detail, reloadValue } = useEventDetail(eventId);
@@ -32,21 +34,20 @@ export function EventDetailScreen({ eventId }: { eventId: string }): ReactNode {
         <EventSections {...detail} />
       ) : (
         <ListGroup>
-          <LoadStatus status={status} retryLoad={reloadValue} />
+          <LoadStatus status={status} onRetry={reloadValue} />
         </ListGroup>
       )}
     </Screen>
   );
 }
 
-function EventSections({ event, request, attempts }: EventDetail): ReactNode {
-  const buttonState = useButtonStates()[event.buttonId];
-  const waitReason = useWaitReason(event);
-  const [resendEvents, isResending] = useResend();
+function EventSections(detail: EventDetail): ReactNode {
+  const { event, attempts } = detail;
+  const button = useButtonSummary(event.buttonId);
+  const [resendEvent, isResending] = useResendEvent(event);
   const { label: statusLabel, symbol, color } = eventStatusLabels[event.status];
   const response = formatResponse(event);
   const isFinished = event.status === 'delivered' || event.status === 'failed';
-  const nextAttemptAt = getNextAttemptTime(event, buttonState);
 
   return (
     <>
@@ -54,7 +55,7 @@ function EventSections({ event, request, attempts }: EventDetail): ReactNode {
         icon={{ symbol, color }}
         caption={`${event.buttonName} · ${eventTypeLabels[event.type]}`}
         title={statusLabel}
-        message={getEventMessage(event, waitReason)}
+        message={getEventMessage(event, button)}
       />
       {isFinished && (
         <ActionButton
@@ -62,7 +63,7 @@ function EventSections({ event, request, attempts }: EventDetail): ReactNode {
           symbol="arrow.clockwise"
           isPrimary={event.status === 'failed'}
           isBusy={isResending}
-          onPress={() => resendEvents({ eventIds: [event.id] })}
+          onPress={resendEvent}
         />
       )}
       <ListGroup>
@@ -73,22 +74,16 @@ function EventSections({ event, request, attempts }: EventDetail): ReactNode {
         {response !== '' && <ValueRow label="Response" value={response} />}
         {event.error !== null && <ValueRow label="Error" value={event.error} />}
         <ValueRow label="Attempts" value={String(event.attempts)} />
-        {nextAttemptAt !== undefined && (
-          <ValueRow label="Next attempt" value={formatTime(nextAttemptAt)} />
+        {event.status === 'queued' && (
+          <WaitTimeRow
+            nextAttemptAt={event.nextAttemptAt ?? button?.nextAttemptAt ?? null}
+            expiresAt={event.expiresAt}
+          />
         )}
+        {event.errorCode === 'localNetworkDenied' && <OpenSettingsRow />}
       </ListGroup>
       <AttemptsSection attempts={attempts} />
-      {request && <RequestSection {...request} />}
+      <RequestSection {...detail} />
     </>
   );
-}
-
-/** A queued event waits both for its own retry delay and for its button's queue. */
-function getNextAttemptTime(event: RelayEvent, buttonState?: ButtonState): string | undefined {
-  if (event.status !== 'queued') return undefined;
-  const times = [event.nextAttemptAt, buttonState?.nextAttemptAt];
-  return times
-    .filter((time) => typeof time === 'string')
-    .sort()
-    .at(-1);
 }

@@ -1,36 +1,26 @@
 import { Stack } from 'expo-router';
 import { useAtom } from 'jotai';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import type { EventFilter } from '../../store/EventCache';
-import { useEventIds } from '../../store/useEventIds';
 import { ListGroup } from '../../ui/ListGroup';
 import { StatusHeader } from '../../ui/StatusHeader';
 import { metrics } from '../../ui/theme';
 import { EventRow } from './EventRow';
+import type { EventFilter } from './LiveEventQuery';
 import { LoadStatus } from './LoadStatus';
 import { LogFilters } from './LogFilters';
 import { LogToolbar } from './LogToolbar';
 import { ResendAllButton } from './ResendAllButton';
 import { logFilterAtom } from './logFilter';
+import { useEvents } from './useEvents';
 
 const pageSize = 50;
 const screenOptions = { headerRight: () => <LogToolbar /> };
 
 export function EventLogScreen(): ReactNode {
   const [filter, setFilter] = useAtom(logFilterAtom);
-  const [limit, setLimit] = useState(pageSize);
-  const { eventIds, ...loadState } = useEventIds(filter, limit);
-  const isLoaded = loadState.status === 'loaded';
-
-  function changeFilter(nextFilter: EventFilter): void {
-    setFilter(nextFilter);
-    setLimit(pageSize);
-  }
-
-  function loadNextPage(): void {
-    if (eventIds.length === limit) setLimit(limit + pageSize);
-  }
+  const { events, status, reloadEvents, loadNextPage } = useEvents(filter, pageSize);
+  const isLoaded = status === 'loaded';
 
   return (
     <>
@@ -38,25 +28,25 @@ export function EventLogScreen(): ReactNode {
         testID="event-list"
         contentContainerStyle={styles.content}
         contentInsetAdjustmentBehavior="automatic"
-        data={eventIds}
-        keyExtractor={(eventId) => eventId}
-        renderItem={({ item: eventId, index }) => (
-          <ListGroup isFirst={index === 0} isLast={isLoaded && index === eventIds.length - 1}>
-            <EventRow eventId={eventId} showsButtonName />
+        data={events}
+        keyExtractor={(event) => event.id}
+        renderItem={({ item: event, index }) => (
+          <ListGroup isFirst={index === 0} isLast={isLoaded && index === events.length - 1}>
+            <EventRow event={event} showsButtonName />
           </ListGroup>
         )}
         onEndReached={loadNextPage}
         ListHeaderComponent={
           <>
-            <LogFilters filter={filter} onChange={changeFilter} />
+            <LogFilters filter={filter} onChange={setFilter} />
             <ResendAllButton buttonId={filter.buttonId} />
           </>
         }
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={isLoaded ? <EmptyLog failuresOnly={filter.failuresOnly} /> : undefined}
         ListFooterComponent={
-          <ListGroup isFirst={eventIds.length === 0}>
-            <LoadStatus {...loadState} />
+          <ListGroup isFirst={events.length === 0}>
+            <LoadStatus status={status} onRetry={reloadEvents} />
           </ListGroup>
         }
       />

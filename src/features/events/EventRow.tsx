@@ -1,34 +1,29 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { useEvent, useWaitReason } from '../../store/selectors';
+import type { RelayEvent } from '../../../modules/relay';
 import { AppText } from '../../ui/AppText';
 import { IconLabel } from '../../ui/IconLabel';
 import { ListRow, DisclosureIndicator } from '../../ui/ListRow';
 import { WrappingRow } from '../../ui/WrappingRow';
 import { formatTime, joinParts } from '../../ui/format';
-import { explainError, getCurrentError } from './deliveryMessages';
+import { describeEventError } from './deliveryMessages';
 import { eventStatusLabels, eventTypeLabels, formatResponse } from './eventLabels';
 
 interface EventRowProps {
-  eventId: string;
+  event: RelayEvent;
   showsButtonName?: boolean;
 }
 
-/** Subscribes to its own event, so that one changed event renders one row. */
+/** Memoized, so that one changed event renders one row. */
 export const EventRow = memo(function EventRow({
-  eventId,
+  event,
   showsButtonName,
 }: EventRowProps): ReactNode {
-  const event = useEvent(eventId);
-  const waitReason = useWaitReason(event);
-  if (!event) return null;
-
   const typeLabel = eventTypeLabels[event.type];
   const status = eventStatusLabels[event.status];
   const time = formatTime(event.occurredAt);
   const response = formatResponse(event);
-  const error = getCurrentError(event, waitReason);
-  const cause = error && explainError(error).cause;
+  const cause = describeEventError(event)?.cause;
 
   return (
     <ListRow
@@ -37,7 +32,7 @@ export const EventRow = memo(function EventRow({
         ', ',
       )}
       accessory={<DisclosureIndicator />}
-      onPress={() => router.navigate(`/events/${eventId}`)}
+      onPress={() => router.navigate(`/events/${event.id}`)}
     >
       <WrappingRow>
         <AppText>{typeLabel}</AppText>
@@ -53,7 +48,7 @@ export const EventRow = memo(function EventRow({
           </AppText>
         )}
       </WrappingRow>
-      {cause !== null && <AppText variant="footnote">{cause}</AppText>}
+      {cause !== undefined && <AppText variant="footnote">{cause}</AppText>}
     </ListRow>
   );
 });

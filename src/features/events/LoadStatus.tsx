@@ -1,11 +1,16 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import type { EventIdsResult } from '../../store/useEventIds';
 import { ListRow } from '../../ui/ListRow';
 import { ActionRow, TextRow } from '../../ui/rows';
+import type { EventQueryResult } from './LiveEventQuery';
+
+interface LoadStatusProps {
+  status: EventQueryResult['status'];
+  onRetry: () => void;
+}
 
 /** The last rows of a list of events, while a page is loading or after it has failed to load. */
-export function LoadStatus({ status, retryLoad }: Omit<EventIdsResult, 'eventIds'>): ReactNode {
+export function LoadStatus({ status, onRetry }: LoadStatusProps): ReactNode {
   switch (status) {
     case 'loaded':
       return null;
@@ -19,7 +24,7 @@ export function LoadStatus({ status, retryLoad }: Omit<EventIdsResult, 'eventIds
       return (
         <>
           <TextRow text="The log couldn't be read." />
-          <ActionRow label="Try again" onPress={retryLoad} />
+          <ActionRow label="Try again" onPress={onRetry} />
         </>
       );
   }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useServices } from '../../services/ServicesContext';
-import type { EventFilter } from '../../store/EventCache';
 import { useButton, useButtons } from '../../store/selectors';
 import { ListGroup } from '../../ui/ListGroup';
 import { PickerRow, SwitchRow } from '../../ui/rows';
 import { useAction } from '../../ui/useAction';
+import type { EventFilter } from './LiveEventQuery';
 
 interface LogFiltersProps {
   filter: EventFilter;

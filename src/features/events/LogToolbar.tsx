@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useServices } from '../../services/ServicesContext';
-import { useEventIds } from '../../store/useEventIds';
 import { PlainButton } from '../../ui/PlainButton';
 import { Toolbar } from '../../ui/Toolbar';
 import { useAction } from '../../ui/useAction';
 import { exportLog } from './exportLog';
+import { useEvents } from './useEvents';
 
 /** Both actions cover the whole log, whatever the filter. */
 export function LogToolbar(): ReactNode {
   const { relay, dialogs, system } = useServices();
-  const isLogEmpty = useEventIds({}, 1).eventIds.length === 0;
+  const isLogEmpty = useEvents({}, 1).events.length === 0;
 
   const [shareLog] = useAction("Couldn't share the log", async () => {
     await system.shareFile({ name: 'button-relay-log.json', text: await exportLog(relay) });

@@ -1,138 +1,154 @@
-import type { DeliveryErrorCode, RelayEvent } from '../../../modules/relay';
+import type { DeliveryErrorCode, DeliveryProblem, RelayEvent } from '../../../modules/relay';
+import type { ButtonSummary } from '../../store/selectors';
+import { joinParts } from '../../ui/format';
 
-interface DeliveryError {
-  errorCode: DeliveryErrorCode;
-  status?: RelayEvent['status'];
-  httpStatus?: number | null;
-  redirectHost?: string | null;
-}
-
-interface Explanation {
-  /** What happened. */
+interface ErrorDescription {
   cause: string;
-  /** What to do, once the event has failed. */
-  advice: string;
-  /** What to do, while the event is still queued. */
-  waitAdvice?: string;
+  /** Follows `cause` once the event has failed. */
+  recoverySuggestion: string;
+  /** Follows `cause` while the event is queued. Absent if the error fails an event at once. */
+  waitSuggestion?: string;
 }
 
-const newCodeAdvice = 'Ask your provider for a new setup code.';
-const resendAdvice = 'Resend it later. If it keeps failing, tell your provider.';
-const connectionAdvice = 'Check your internet connection, then try again.';
+const newCodeSuggestion = 'Ask your provider for a new setup code.';
+const resendSuggestion = 'Resend it if it still matters.';
+const serverSuggestions = {
+  recoverySuggestion: 'Try again later. If it keeps failing, tell your provider.',
+  waitSuggestion: 'Presses are saved, and Button Relay keeps trying.',
+};
+const connectionSuggestions = {
+  ...serverSuggestions,
+  recoverySuggestion: 'Check your internet connection, then try again.',
+};
 
-const explanations: Record<DeliveryErrorCode, Explanation> = {
+const errorDescriptions: Record<DeliveryErrorCode, ErrorDescription> = {
   offline: {
+    ...connectionSuggestions,
     cause: 'This iPhone has no internet connection.',
-    advice: connectionAdvice,
-    waitAdvice: "Presses are saved, and go out when it's back online.",
-  },
-  nameResolutionFailed: {
-    cause: "The server's address couldn't be found.",
-    advice: connectionAdvice,
-  },
-  tlsFailed: {
-    cause: "A secure connection couldn't be made.",
-    advice:
-      'Sign in to this Wi-Fi network, or try another. If it keeps failing, tell your provider.',
-    waitAdvice: 'If this Wi-Fi network needs a sign-in, open Safari. Button Relay keeps trying.',
+    waitSuggestion: "Once it's back online, opening Button Relay sends presses soonest.",
   },
   localNetworkDenied: {
-    cause: "Button Relay isn't allowed to use the local network.",
-    advice: 'Turn on Local Network in Settings.',
+    cause: "Button Relay wasn't allowed to use the local network.",
+    recoverySuggestion: 'Turn on Local Network in Settings, then try again.',
+    waitSuggestion: 'Turn on Local Network in Settings.',
   },
+  nameResolutionFailed: {
+    ...connectionSuggestions,
+    cause: "The server's address couldn't be found.",
+  },
+  tlsFailed: { ...serverSuggestions, cause: "A secure connection couldn't be made." },
   certificateRejected: {
     cause: "The server's certificate has expired or isn't trusted.",
-    advice: 'Tell your provider.',
+    recoverySuggestion: 'Tell your provider.',
+    waitSuggestion: 'Tell your provider. Button Relay keeps trying.',
   },
-  aborted: { cause: 'Sending was interrupted.', advice: 'Try again.' },
-  cancelled: {
-    cause: 'It was cancelled when its button was unbound or unpaired.',
-    advice: 'Resend it if it still matters.',
-  },
-  connectTimeout: { cause: "The server couldn't be reached.", advice: connectionAdvice },
+  connectTimeout: { ...connectionSuggestions, cause: "The server couldn't be reached." },
   keychainLocked: {
     cause: "The setup code couldn't be read.",
-    advice: 'Unlock this iPhone, then try again.',
-    waitAdvice: 'Presses are saved, and go out once this iPhone is unlocked.',
+    recoverySuggestion: 'Unlock this iPhone, then try again.',
+    waitSuggestion: 'Presses wait until this iPhone is unlocked.',
   },
   secretsMissing: {
     cause: 'The setup code is no longer on this iPhone.',
-    advice: 'Unbind the endpoint, then scan the setup code again.',
-    waitAdvice: 'Unbind the endpoint, scan the setup code again, then resend.',
+    recoverySuggestion: 'Unbind the endpoint, then scan a setup code.',
+    waitSuggestion: 'Unbind the endpoint, scan a setup code, then resend.',
   },
-  connectionRefused: { cause: "The server isn't accepting connections.", advice: resendAdvice },
-  connectionLost: { cause: 'The connection dropped.', advice: resendAdvice },
-  interrupted: { cause: 'The app was closed while sending.', advice: 'Resend it.' },
-  responseTimeout: { cause: "The server didn't answer in time.", advice: resendAdvice },
-  httpError: { cause: 'The server had a problem.', advice: resendAdvice },
-  redirected: { cause: 'The server has moved to another address.', advice: newCodeAdvice },
+  aborted: { ...connectionSuggestions, cause: 'Sending was interrupted.' },
+  connectionRefused: { ...serverSuggestions, cause: "The server didn't accept the connection." },
+  connectionLost: { ...serverSuggestions, cause: 'The connection dropped.' },
+  interrupted: {
+    ...serverSuggestions,
+    cause: 'The app was closed while sending.',
+    recoverySuggestion: resendSuggestion,
+  },
+  responseTimeout: { ...serverSuggestions, cause: "The server didn't answer in time." },
+  httpError: { ...serverSuggestions, cause: 'The server had a problem.' },
+  redirected: {
+    cause: 'The server has moved to another address.',
+    recoverySuggestion: newCodeSuggestion,
+  },
   noEndpoint: {
     cause: 'The button had no setup code.',
-    advice: 'Scan a setup code, then resend it.',
+    recoverySuggestion: 'Scan a setup code, then resend it.',
   },
-  invalidUrl: { cause: "The server's address isn't valid.", advice: newCodeAdvice },
-  expired: { cause: "It couldn't be sent in time.", advice: 'Resend it if it still matters.' },
+  invalidUrl: { cause: "The server's address isn't valid.", recoverySuggestion: newCodeSuggestion },
+  expired: { cause: "It couldn't be sent in time.", recoverySuggestion: resendSuggestion },
+  cancelled: {
+    cause: 'It was cancelled when the button was unbound or unpaired.',
+    recoverySuggestion: resendSuggestion,
+  },
 };
 
-function explainHttpStatus(httpStatus: number): Explanation {
+function describeHttpStatus(httpStatus: number, button?: ButtonSummary): ErrorDescription {
   switch (httpStatus) {
     case 401:
     case 403:
-      return { cause: 'The server refused the token.', advice: newCodeAdvice };
+      return { cause: 'The server refused the token.', recoverySuggestion: newCodeSuggestion };
     case 404:
     case 410:
-      return { cause: "The server doesn't know this address.", advice: newCodeAdvice };
+      return {
+        cause: "The server didn't know this address.",
+        recoverySuggestion:
+          httpStatus === 404 && button?.hasDelivered
+            ? 'It worked before, so resend in a few minutes. If that fails, ask your provider for a new setup code.'
+            : newCodeSuggestion,
+      };
     case 408:
-      return explanations.responseTimeout;
+      return errorDescriptions.responseTimeout;
     case 429:
-      return { cause: 'The server is getting too many requests.', advice: resendAdvice };
+      return { ...serverSuggestions, cause: 'The server is getting too many requests.' };
     default:
-      if (httpStatus >= 500) return explanations.httpError;
+      if (httpStatus >= 500) return errorDescriptions.httpError;
       return {
         cause: "The server didn't accept the request.",
-        advice: `Tell your provider that it answered with code ${httpStatus}.`,
+        recoverySuggestion: `Tell your provider that it answered with code ${httpStatus}.`,
       };
   }
 }
 
-export function explainError(error: DeliveryError): Explanation {
-  const { errorCode, status, httpStatus, redirectHost } = error;
+function describeRedirect(redirectHost: string, button?: ButtonSummary): ErrorDescription {
+  // `Binding.host` can end in a port, and `redirectHost` cannot.
+  const isSameHost = redirectHost === button?.binding?.host.replace(/:\d+$/, '');
+  return {
+    cause: `The server redirected the request to ${redirectHost}.`,
+    recoverySuggestion: isSameHost
+      ? `The path in the setup code may be slightly wrong, such as a missing final slash. ${newCodeSuggestion}`
+      : newCodeSuggestion,
+  };
+}
+
+/** `button` is the one whose current binding had `problem`. It affects only the suggestions. */
+export function describeError(problem: DeliveryProblem, button?: ButtonSummary): ErrorDescription {
+  const { errorCode, httpStatus, redirectHost } = problem;
+  if (errorCode === 'httpError' && httpStatus) return describeHttpStatus(httpStatus, button);
+  if (errorCode === 'redirected' && redirectHost) return describeRedirect(redirectHost, button);
+  return errorDescriptions[errorCode];
+}
+
+/** Describes why `event` failed or is waiting. Returns null if it has no such cause. */
+export function describeEventError(
+  event: RelayEvent,
+  button?: ButtonSummary,
+): ErrorDescription | null {
+  const { status, errorCode, redirectHost } = event;
+  if (errorCode === null || status === 'sending' || status === 'delivered') return null;
   // A failed event stays on the screen after the network has returned.
   if (errorCode === 'offline' && status === 'failed') {
-    return { ...explanations.offline, cause: 'This iPhone had no internet connection.' };
+    return { ...errorDescriptions.offline, cause: 'This iPhone had no internet connection.' };
   }
-  if (errorCode === 'httpError' && httpStatus) return explainHttpStatus(httpStatus);
-  if (errorCode === 'redirected' && redirectHost) {
-    return {
-      cause: `The server redirected the request to ${redirectHost}.`,
-      advice: newCodeAdvice,
-    };
-  }
-  return explanations[errorCode];
+  const httpStatus = status === 'queued' ? event.waitHttpStatus : event.httpStatus;
+  return describeError(
+    { errorCode, httpStatus, redirectHost },
+    event.bindingId === button?.binding?.id ? button : undefined,
+  );
 }
 
-export function getWaitMessage(error: DeliveryError): string {
-  const { cause, waitAdvice = 'Presses are saved, and Button Relay keeps trying.' } =
-    explainError(error);
-  return `${cause} ${waitAdvice}`;
-}
-
-/** Returns why `event` failed or is waiting. Its queue's `waitReason` supersedes its own error. */
-export function getCurrentError(
-  event: RelayEvent,
-  waitReason?: DeliveryErrorCode,
-): DeliveryError | null {
-  const errorCode = waitReason ?? event.errorCode;
-  return errorCode === null || event.status === 'sending' ? null : { ...event, errorCode };
-}
-
-/** Says what happened to `event`, and what to do about it. */
-export function getEventMessage(event: RelayEvent, waitReason?: DeliveryErrorCode): string {
+/** Returns the state of `event` as a sentence, followed by any suggestion. */
+export function getEventMessage(event: RelayEvent, button?: ButtonSummary): string {
   if (event.status === 'delivered') return 'The server accepted it.';
   if (event.status === 'sending') return 'Waiting for the server to answer.';
-  const error = getCurrentError(event, waitReason);
+  const error = describeEventError(event, button);
   if (!error) return 'It goes out after the presses before it.';
-  if (event.status === 'queued') return getWaitMessage(error);
-  const { cause, advice } = explainError(error);
-  return `${cause} ${advice}`;
+  const suggestion = event.status === 'queued' ? error.waitSuggestion : error.recoverySuggestion;
+  return joinParts([error.cause, suggestion], ' ');
 }

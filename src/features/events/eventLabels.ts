@@ -1,7 +1,7 @@
 import type { Attempt, RelayEvent } from '../../../modules/relay';
 import { statusIcons } from '../../ui/Icon';
 import type { IconLabelProps } from '../../ui/IconLabel';
-import { joinParts } from '../../ui/format';
+import { formatCount, joinParts } from '../../ui/format';
 
 export const eventTypeLabels: Record<RelayEvent['type'], string> = {
   single: 'Single press',
@@ -16,6 +16,10 @@ export const eventStatusLabels: Record<RelayEvent['status'], IconLabelProps> = {
   delivered: { ...statusIcons.success, label: 'Delivered' },
   failed: { ...statusIcons.failure, label: 'Failed' },
 };
+
+export function formatPressCount(pressCount: number): string {
+  return formatCount(pressCount, 'press', 'presses');
+}
 
 /** Returns text such as "HTTP 200 · 84 ms", or an empty string if nothing was sent. */
 export function formatResponse({ httpStatus, latencyMs }: RelayEvent | Attempt): string {

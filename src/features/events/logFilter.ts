@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { atom, useSetAtom } from 'jotai';
-import type { EventFilter } from '../../store/EventCache';
+import type { EventFilter } from './LiveEventQuery';
 
 export const logFilterAtom = atom<EventFilter>({});
 

@@ -11,8 +11,8 @@ export function useEventDetail(eventId: string): AsyncValue<EventDetail | null> 
 
   useEffect(
     () =>
-      relay.subscribeToEvents(({ changedEvents, deletedEventIds }) => {
-        const hasChanged = changedEvents.some(({ id }) => id === eventId);
+      relay.subscribeToEvents(({ changedEvents, deletedEventIds, hasUnlistedChanges }) => {
+        const hasChanged = hasUnlistedChanges || changedEvents.some(({ id }) => id === eventId);
         if (hasChanged || deletedEventIds.includes(eventId)) reloadValue();
       }),
     [relay, eventId, reloadValue],

@@ -1,24 +1,10 @@
 import type { PairingFailure } from '../../../modules/relay';
+import { bluetoothMessages } from '../buttons/buttonLabels';
 
 interface Message {
   title: string;
   message: string;
 }
-
-export const bluetoothMessages = {
-  poweredOff: {
-    title: 'Bluetooth is off',
-    message: 'Turn on Bluetooth in Control Center or Settings, then come back to Button Relay.',
-  },
-  unauthorized: {
-    title: "Bluetooth isn't allowed",
-    message: 'Allow Button Relay to use Bluetooth in Settings.',
-  },
-  unsupported: {
-    title: "Bluetooth isn't available",
-    message: "This device can't connect to Bluetooth buttons.",
-  },
-} satisfies Record<string, Message>;
 
 const holdMessage = {
   title: 'Hold for 7 seconds',

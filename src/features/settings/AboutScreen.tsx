@@ -5,7 +5,7 @@ import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { StatusHeader } from '../../ui/StatusHeader';
 import { TextRow } from '../../ui/rows';
-import { backgroundAdvice } from '../buttons/FirstSetupBanner';
+import { backgroundLimitsMessage } from '../buttons/FirstSetupBanner';
 
 export function AboutScreen(): ReactNode {
   const { system } = useServices();
@@ -18,7 +18,7 @@ export function AboutScreen(): ReactNode {
       />
       <Section title="What it does">
         <TextRow text="It turns each press of a Flic 2 button into a secure web request, with no hub and no account." />
-        <TextRow text={backgroundAdvice} />
+        <TextRow text={backgroundLimitsMessage} />
       </Section>
       <Section title="Privacy">
         <TextRow text="Presses go straight from this iPhone to the server in your setup code. There is no third-party relay and no analytics." />

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import { usePermission } from '../../services/usePermission';
 import { useSettings } from '../../store/selectors';
+import { OpenSettingsRow } from '../../ui/OpenSettingsRow';
 import { Section } from '../../ui/Section';
-import { ActionRow, SwitchRow } from '../../ui/rows';
+import { SwitchRow } from '../../ui/rows';
 import { useUpdateSettings } from './useUpdateSettings';
 
 const toggles = [
@@ -12,7 +13,7 @@ const toggles = [
 ] as const;
 
 export function NotificationsSection(): ReactNode {
-  const { notifications, system } = useServices();
+  const { notifications } = useServices();
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
   const { status, requestPermission } = usePermission(notifications);
@@ -24,7 +25,7 @@ export function NotificationsSection(): ReactNode {
       footer={
         isDenied
           ? 'Notifications are turned off for Button Relay. Allow them in Settings to hear about failed presses.'
-          : 'Notify on failure also tells you when a press has been waiting for 10 minutes.'
+          : "Notify on failure also tells you when a press has waited for 30 seconds, and when Button Relay can't receive presses."
       }
     >
       {toggles.map(({ key, label }) => (
@@ -39,7 +40,7 @@ export function NotificationsSection(): ReactNode {
           }}
         />
       ))}
-      {isDenied && <ActionRow label="Open Settings" onPress={() => void system.openSettings()} />}
+      {isDenied && <OpenSettingsRow />}
     </Section>
   );
 }

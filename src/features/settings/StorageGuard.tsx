@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useAppStore } from '../../store/AppStoreProvider';
-import { useLoadState } from '../../store/selectors';
+import { useValue } from '../../store/schema';
 import { ActionButton } from '../../ui/ActionButton';
 import { statusIcons } from '../../ui/Icon';
 import { ListGroup } from '../../ui/ListGroup';
@@ -12,8 +12,9 @@ import { DeleteAllDataRow } from './DeleteAllDataRow';
 /** Renders `children` only once the store has loaded, so unreadable data never looks empty. */
 export function StorageGuard({ children }: { children: ReactNode }): ReactNode {
   const appStore = useAppStore();
-  const loadState = useLoadState();
-  switch (loadState.status) {
+  const loadStatus = useValue('loadStatus');
+  const loadError = useValue('loadError');
+  switch (loadStatus) {
     case 'loaded':
       return children;
     case 'loading':
@@ -24,14 +25,14 @@ export function StorageGuard({ children }: { children: ReactNode }): ReactNode {
           <StatusHeader
             icon={statusIcons.warning}
             title="Couldn't open your data"
-            message={storageErrorMessages[loadState.storageError]}
+            message={storageErrorMessages[loadError]}
           />
           <ActionButton
             label="Try again"
             isPrimary
             onPress={() => void appStore.loadFromEngine()}
           />
-          {loadState.storageError === 'corrupt' && (
+          {loadError === 'corrupt' && (
             <ListGroup>
               <DeleteAllDataRow />
             </ListGroup>

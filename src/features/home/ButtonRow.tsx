@@ -1,23 +1,29 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import type { ButtonSummary } from '../../store/selectors';
 import { AppText } from '../../ui/AppText';
 import { IconLabel } from '../../ui/IconLabel';
 import { ListRow, DisclosureIndicator } from '../../ui/ListRow';
 import { WrappingRow } from '../../ui/WrappingRow';
 import { formatTime, joinParts } from '../../ui/format';
-import { explainError } from '../events/deliveryMessages';
+import { connectionLabels, getBatteryLabel } from '../buttons/buttonLabels';
 import { eventStatusLabels } from '../events/eventLabels';
-import { connectionLabels, getBatteryLabel } from './buttonLabels';
-import type { ButtonSummary } from './deliveryStatus';
+import { useEvents } from '../events/useEvents';
 
 export function ButtonRow({ button }: { button: ButtonSummary }): ReactNode {
-  const { name, lastEvent } = button;
+  const { name } = button;
+  const {
+    events: [lastEvent],
+    status,
+  } = useEvents({ buttonId: button.id }, 1);
   const connection = connectionLabels[button.connectionState];
   const battery = getBatteryLabel(button);
   const host = button.binding?.host ?? 'No endpoint';
-  const lastTime = lastEvent ? formatTime(lastEvent.occurredAt, 'minute') : 'No events yet';
+  const lastTime = lastEvent
+    ? formatTime(lastEvent.occurredAt, 'minute')
+    : status === 'loaded' && 'No events yet';
   const lastStatus = lastEvent && eventStatusLabels[lastEvent.status];
-  const backlog = describeBacklog(button);
+  const undeliveredText = describeUndeliveredPresses(button);
 
   return (
     <ListRow
@@ -29,7 +35,7 @@ export function ButtonRow({ button }: { button: ButtonSummary }): ReactNode {
           host,
           lastTime,
           lastStatus?.label,
-          backlog,
+          undeliveredText,
         ],
         ', ',
       )}
@@ -52,14 +58,19 @@ export function ButtonRow({ button }: { button: ButtonSummary }): ReactNode {
           {lastTime}
         </AppText>
       </WrappingRow>
-      {backlog !== null && <AppText variant="footnote">{backlog}</AppText>}
+      {undeliveredText !== '' && <AppText variant="footnote">{undeliveredText}</AppText>}
     </ListRow>
   );
 }
 
-function describeBacklog({ pendingCount, waitReason }: ButtonSummary): string | null {
-  if (pendingCount === 0 || waitReason === null) return null;
-  // Home's banner already says that the phone is offline.
-  const cause = waitReason !== 'offline' && explainError({ errorCode: waitReason }).cause;
-  return joinParts([`${pendingCount.toLocaleString()} waiting`, cause], '. ');
+/** The status above the list adds up the counts of buttons that have the same problem. */
+function describeUndeliveredPresses(button: ButtonSummary): string {
+  const { serverProblem, pendingCount, outstandingPressCount } = button;
+  return joinParts(
+    [
+      serverProblem && pendingCount > 0 && `${pendingCount.toLocaleString()} waiting`,
+      outstandingPressCount > 0 && `${outstandingPressCount.toLocaleString()} not delivered`,
+    ],
+    ', ',
+  );
 }

@@ -1,6 +1,6 @@
 import { router, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { usePhoneState } from '../../store/selectors';
+import { useButtonSummaries, usePhoneState } from '../../store/selectors';
 import { ActionButton, ActionStack } from '../../ui/ActionButton';
 import { ButtonIllustration } from '../../ui/ButtonIllustration';
 import { ListGroup } from '../../ui/ListGroup';
@@ -13,42 +13,41 @@ import { Toolbar } from '../../ui/Toolbar';
 import { useOpenEventLog } from '../events/logFilter';
 import { ButtonRow } from './ButtonRow';
 import { HomeBanners } from './HomeBanners';
-import { StatusCard } from './StatusCard';
-import { useButtonSummaries } from './useButtonSummaries';
+import { OverallStatus } from './OverallStatus';
 
 const screenOptions = { headerRight: () => <HomeToolbar /> };
 
 export function HomeScreen(): ReactNode {
   const buttons = useButtonSummaries();
   const { bluetoothState } = usePhoneState();
+  const isEmpty = buttons.length === 0;
 
   return (
     <Screen>
       <Stack.Screen options={screenOptions} />
-      <HomeBanners />
-      {buttons.length === 0 ? (
-        <EmptyHome />
-      ) : (
-        <>
-          <StatusCard buttons={buttons} />
-          <Section title="Buttons">
-            {buttons.map((button) => (
-              <ButtonRow key={button.id} button={button} />
-            ))}
-          </Section>
-        </>
+      <ActionStack>
+        <HomeBanners />
+        {isEmpty ? <EmptyHome /> : <OverallStatus buttons={buttons} />}
+      </ActionStack>
+      {!isEmpty && (
+        <Section title="Buttons">
+          {buttons.map((button) => (
+            <ButtonRow key={button.id} button={button} />
+          ))}
+        </Section>
       )}
       <ActionStack>
         <ActionButton
           label="Pair button"
           symbol="plus"
+          isPrimary={isEmpty}
           isDisabled={bluetoothState === 'unauthorized' || bluetoothState === 'unsupported'}
           onPress={() => router.navigate('/pair')}
         />
         <ActionButton
           label="Scan setup code"
           symbol="qrcode.viewfinder"
-          isPrimary
+          isPrimary={!isEmpty}
           onPress={() => router.navigate('/scan')}
         />
       </ActionStack>
