@@ -9,7 +9,7 @@ let app: ScreenFixture;
 beforeEach(async () => {
   app = new ScreenFixture();
   await app.seedBoundButton();
-  await app.pressWithResponse(500);
+  await app.pressWithResponse(401);
 });
 
 /** Returns the prop `name` of the last native view that has it, which is on the top screen. */

@@ -21,9 +21,9 @@ client.subscribeToState((state) =>
             <p>Running on the Swift engine, with a simulated button, camera and keychain.</p>
           ) : (
             <p>
-              Running on a stand-in relay, which posts each press once, and only to this computer.
-              Retries, expiry, persistence, notifications and the optional setup-code fields need
-              the Swift engine: <code>npm run dev:native</code>.
+              Running on a stand-in relay, which posts only to this computer. It retries a press for
+              21 minutes. Persistence, most notifications, the endpoint’s reply and the optional
+              setup-code fields need the Swift engine: <code>npm run dev:native</code>.
             </p>
           )}
         </header>
@@ -32,7 +32,7 @@ client.subscribeToState((state) =>
           <Conditions client={client} state={state} />
         </div>
         <div>
-          {state.isNative && <Notifications client={client} state={state} />}
+          <Notifications client={client} state={state} />
           <Requests state={state} />
         </div>
       </main>

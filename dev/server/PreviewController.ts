@@ -72,7 +72,7 @@ export class PreviewController {
       isNative,
       appUrl,
       endpointUrl: endpoint.getUrl(),
-      notifications: isNative ? await relay.listNotifications() : [],
+      notifications: (await relay.listNotifications()).filter(({ isVisible }) => isVisible),
       controls: this.controls,
       buttons: buttons.map(({ id, name, binding }) => ({ id, name, isBound: binding !== null })),
       requests: endpoint.requests
@@ -105,6 +105,7 @@ export class PreviewController {
       buttonId: `button-${buttonNumber}`,
       serial: `BG12-A${34_566 + buttonNumber}`,
       batteryVoltage: 2.98,
+      batteryPercent: 88,
     });
   }
 

@@ -4,11 +4,12 @@ import { renderRouter } from 'expo-router/testing-library';
 import type { PressType } from '../../modules/relay';
 import type { AppState } from '../../src/services/Services';
 import { ServicesContext } from '../../src/services/ServicesContext';
-import type { SimulatedButton, SimulatorClient } from '../support/SimulatorClient';
+import type { HeldButton, SimulatorClient } from '../support/SimulatorClient';
 import { createStandInPhone } from './createStandInPhone';
 
-export const van = { buttonId: 'van', serial: 'BG12-A34567', batteryVoltage: 3 };
-export const gate = { buttonId: 'gate', serial: 'BG12-B76543', batteryVoltage: 3 };
+const fullBattery = { batteryVoltage: 3, batteryPercent: 100 };
+export const van = { buttonId: 'van', serial: 'BG12-A34567', ...fullBattery };
+export const gate = { buttonId: 'gate', serial: 'BG12-B76543', ...fullBattery };
 
 /** Renders the real routes on any engine, and acts on them as the user and the phone do. */
 export class AppDriver {
@@ -67,7 +68,7 @@ export class AppDriver {
     await this.tapControl(controlName);
   }
 
-  async holdButtonForPairing(button: SimulatedButton & { scannerErrorCode?: number } = van) {
+  async holdButtonForPairing(button: HeldButton = van) {
     await act(() => this.relay.holdButtonForPairing(button));
   }
 

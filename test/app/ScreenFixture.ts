@@ -1,6 +1,12 @@
 import { act } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import type { Binding, ButtonState, DeviceState, Settings } from '../../modules/relay';
+import type {
+  Binding,
+  ButtonState,
+  DeliveryProblem,
+  DeviceState,
+  Settings,
+} from '../../modules/relay';
 import { initialConfiguration } from '../../src/store/AppStore';
 import { FakeRelay } from '../stand-ins/FakeRelay';
 import { SimulatorClient } from '../support/SimulatorClient';
@@ -48,7 +54,6 @@ export class ScreenFixture extends AppDriver {
       signingKeyRef: `${buttonId}.signingKey`,
       bindingVersion: defaultSetupCodeFields.ver,
       eventsEnabled: { single: true, double: true, hold: true },
-      headers: {},
       createdAt: savedAt,
       updatedAt: savedAt,
       ...overrides,
@@ -64,6 +69,17 @@ export class ScreenFixture extends AppDriver {
       ...current,
       settings: { ...current.settings, ...changes },
     });
+  }
+
+  /** Reports that each button's presses wait, or that its last request failed, with `problem`. */
+  async emitServerProblem(problem: Partial<DeliveryProblem>, changes: Partial<ButtonState> = {}) {
+    const serverProblem = {
+      errorCode: 'httpError' as const,
+      httpStatus: null,
+      redirectHost: null,
+      ...problem,
+    };
+    await this.emitDeviceState({}, { serverProblem, ...changes });
   }
 
   async pressRepeatedly(pressCount: number) {

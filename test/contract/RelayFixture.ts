@@ -24,7 +24,6 @@ export class RelayFixture {
       signingKeyRef: 'b1.key',
       bindingVersion: 1,
       eventsEnabled: { single: true, double: true, hold: true },
-      headers: {},
       createdAt,
       updatedAt: createdAt,
       ...bindingChanges,
@@ -41,7 +40,7 @@ export class RelayFixture {
   }
 
   async setUpButton(bindingChanges?: Partial<Binding> | null) {
-    await this.relay.addButton({ buttonId, serial, batteryVoltage: 3 });
+    await this.relay.addButton({ buttonId, serial, batteryVoltage: 3, batteryPercent: 100 });
     await this.relay.setSecret('b1.url', this.endpoint.getUrl());
     await this.relay.setSecret('b1.token', token);
     await this.relay.setSecret('b1.key', 'contract-key');
@@ -57,6 +56,16 @@ export class RelayFixture {
     this.endpoint.statusCode = statusCode;
     await this.pressButton();
     return this.waitForNewestEvent(statusCode < 300 ? 'delivered' : 'failed');
+  }
+
+  /** Presses while the endpoint answers `statusCode`, and resolves when the event awaits a retry. */
+  async createRetriedEvent(statusCode: number) {
+    this.endpoint.statusCode = statusCode;
+    await this.pressButton();
+    return waitUntil(async () => {
+      const [event] = await this.listEvents();
+      return event?.status === 'queued' && event.attempts > 0 ? event : null;
+    });
   }
 
   /** Presses with the network off, and resolves to the queued event. */

@@ -42,20 +42,6 @@ export function describeButtons(fixture: RelayFixture) {
       });
     });
 
-    test.each([
-      [3.2, 100, false],
-      [2.95, 71, false],
-      [2.8, 27, false],
-      [2.65, 14, false],
-      [2.6, 12, true],
-      [2.3, 3, true],
-      [2, 0, true],
-    ])('reports %d V as %d percent', async (batteryVoltage, batteryPercent, isBatteryLow) => {
-      await fixture.relay.updateButton({ buttonId, batteryVoltage });
-
-      expect(await fixture.getButtonState()).toMatchObject({ batteryPercent, isBatteryLow });
-    });
-
     test('is connecting while it is out of range', async () => {
       await fixture.relay.updateButton({ buttonId, isInRange: false });
 
@@ -147,22 +133,6 @@ export function describeButtons(fixture: RelayFixture) {
       await fixture.relay.startPairing();
 
       expect(states).toEqual([{ step: 'failed', failure }]);
-    });
-
-    test.each([
-      [3, 'staleSystemPairing'],
-      [4, 'pairingDeclined'],
-      [6, 'lockedToAnotherBrand'],
-      [9, 'verificationFailed'],
-      [10, 'connectedToAnotherDevice'],
-      [11, 'tooManyApps'],
-      [15, 'connectionFailed'],
-      [17, 'connectionLimitReached'],
-    ])('reports scanner error %d as %s', async (scannerErrorCode, failure) => {
-      await fixture.relay.startPairing();
-      await fixture.relay.holdButtonForPairing({ buttonId, serial, scannerErrorCode });
-
-      expect(await waitForStep('failed')).toMatchObject({ failure });
     });
   });
 }

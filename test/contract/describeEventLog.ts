@@ -56,6 +56,12 @@ export function describeEventLog(fixture: RelayFixture) {
       });
     });
 
+    test('has no request before the first attempt', async () => {
+      const { id } = await fixture.createQueuedEvent();
+
+      expect(await fixture.relay.getEvent(id)).toMatchObject({ request: null, attempts: [] });
+    });
+
     test('lists the attempt with its result', async () => {
       const { id } = await fixture.createFinishedEvent(401);
 
@@ -86,6 +92,16 @@ export function describeEventLog(fixture: RelayFixture) {
 
       expect(changes.at(-1)?.deletedEventIds).toEqual([id]);
     });
+  });
+
+  test('exportEvents lists each event with its attempts, newest first', async () => {
+    await fixture.createFinishedEvent(401);
+    await fixture.createFinishedEvent(200);
+
+    expect(await fixture.relay.exportEvents()).toMatchObject([
+      { event: { status: 'delivered' }, attempts: [{ httpStatus: 200 }] },
+      { event: { status: 'failed' }, attempts: [{ httpStatus: 401 }] },
+    ]);
   });
 
   test('clearEvents keeps a pending event', async () => {
@@ -121,6 +137,18 @@ export function describeEventLog(fixture: RelayFixture) {
       await fixture.createFinishedEvent(401);
 
       expect(await fixture.relay.resendEvents({ allFailed: true, buttonId })).toBe(1);
+    });
+
+    test('leaves a delivered event delivered after status 500', async () => {
+      const { id } = await fixture.createFinishedEvent(200);
+      fixture.endpoint.statusCode = 500;
+
+      await fixture.relay.resendEvents({ eventIds: [id] });
+
+      expect(await fixture.waitForNewestEvent('delivered')).toMatchObject({
+        attempts: 2,
+        errorCode: null,
+      });
     });
 
     test('skips a pending event', async () => {

@@ -6,6 +6,7 @@ import { describeButtons } from './describeButtons';
 import { describeConfiguration } from './describeConfiguration';
 import { describeDelivery } from './describeDelivery';
 import { describeEventLog } from './describeEventLog';
+import { describeStatus } from './describeStatus';
 
 /** The behavior that `FakeRelay` shares with the engine. `createChannel` runs before each test. */
 export function describeRelayContract(createChannel: () => RelayChannel) {
@@ -22,4 +23,5 @@ export function describeRelayContract(createChannel: () => RelayChannel) {
   describe('buttons', () => describeButtons(fixture));
   describe('delivery', () => describeDelivery(fixture));
   describe('event log', () => describeEventLog(fixture));
+  describe('status', () => describeStatus(fixture));
 }

@@ -1,4 +1,4 @@
-import type { Binding, ButtonConfiguration, Configuration, RelayEvent } from '../../modules/relay';
+import type { ButtonConfiguration, Configuration, RelayEvent } from '../../modules/relay';
 
 /** The configuration and the keychain items that it references, in memory. */
 export class FakeConfigurationStore {
@@ -13,22 +13,21 @@ export class FakeConfigurationStore {
     return this.configuration?.buttons ?? [];
   }
 
-  /** Returns null if the binding of `event` was removed or replaced. */
-  findBinding(event: RelayEvent): Binding | null {
-    const binding = this.findButton(event.buttonId)?.binding;
-    return binding?.id === event.bindingId ? binding : null;
+  /** Whether the button of `event` still has the binding that it had, or still has none. */
+  hasSameBinding({ buttonId, bindingId }: RelayEvent): boolean {
+    return (this.findButton(buttonId)?.binding?.id ?? null) === bindingId;
   }
 
-  readSecrets(event: RelayEvent): { url?: string; token?: string } {
-    const binding = this.findBinding(event);
-    if (!binding) return {};
-    const token = binding.tokenRef === null ? undefined : this.secrets.get(binding.tokenRef);
-    return { url: this.secrets.get(binding.urlRef), token };
+  /** Has no `url` unless the button is bound, and both its URL and its token are stored. */
+  readSecrets(buttonId: string): { url?: string; token?: string } {
+    const { urlRef = '', tokenRef } = this.findButton(buttonId)?.binding ?? {};
+    const token = this.secrets.get(tokenRef ?? '');
+    return tokenRef && !token ? {} : { url: this.secrets.get(urlRef), token };
   }
 
   deleteUnusedSecrets(): void {
     const usedKeys = this.listButtons().flatMap(({ binding }) =>
-      binding ? [binding.urlRef, binding.tokenRef, binding.signingKeyRef] : [],
+      binding ? [binding.urlRef, binding.tokenRef, binding.signingKeyRef, binding.headersRef] : [],
     );
     for (const key of this.secrets.keys()) {
       if (!usedKeys.includes(key)) this.secrets.delete(key);

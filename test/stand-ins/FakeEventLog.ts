@@ -1,37 +1,30 @@
 import { randomUUID } from 'node:crypto';
-import type {
-  Attempt,
-  ButtonConfiguration,
-  EventChanges,
-  EventQuery,
-  PressType,
-  RelayEvent,
-} from '../../modules/relay';
+import type * as relay from '../../modules/relay';
+import type { SimulatedPress } from '../support/SimulatorClient';
 
-export interface EventRecord {
-  event: RelayEvent;
+export interface EventRecord extends relay.EventDetail {
   body: string;
-  attempts: Attempt[];
+  /** Why the event, or its latest attempt, failed. */
+  problem: relay.DeliveryProblem | null;
+  /** One for each retry that is left. */
+  retryDelaysMs: number[];
+  retryAt?: string | null;
 }
 
-interface NewEvent {
-  button: ButtonConfiguration;
-  batteryPercent: number | null;
-  type: RelayEvent['type'];
-  testType?: PressType;
-  ageSeconds?: number;
+type PressedButton = relay.ButtonConfiguration & { batteryPercent?: number | null };
+type Result = Omit<relay.Attempt, 'startedAt' | 'isCounted'>;
+
+/** The text of an error other than `httpError` is its code in words, such as "no endpoint". */
+export function createResult(fields: Partial<Result> = {}): Result {
+  const { httpStatus = null, redirectHost = null } = fields;
+  let { errorCode = null } = fields;
+  if (httpStatus && httpStatus >= 300) errorCode = httpStatus < 400 ? 'redirected' : 'httpError';
+  const codeText = errorCode && errorCode.replace(/[A-Z]/g, ' $&').toLowerCase();
+  const error = errorCode === 'httpError' ? `HTTP ${httpStatus}` : codeText;
+  return { httpStatus, latencyMs: null, errorCode, error, redirectHost, systemErrorCode: null };
 }
 
-export const emptyResult = {
-  httpStatus: null,
-  latencyMs: null,
-  errorCode: null,
-  error: null,
-  redirectHost: null,
-  systemErrorCode: null,
-};
-
-export function isFinished(event: RelayEvent): boolean {
+export function isFinished(event: relay.RelayEvent): boolean {
   return event.status === 'delivered' || event.status === 'failed';
 }
 
@@ -41,57 +34,48 @@ export class FakeEventLog {
   readonly records = new Map<string, EventRecord>();
   private nextSequence = 1;
 
-  constructor(private readonly onEventsChanged: (changes: EventChanges) => void) {}
+  constructor(private readonly onEventsChanged: (changes: Partial<relay.EventChanges>) => void) {}
 
   /** The event is reported with its first `updateEvent`. */
-  addEvent({ button, batteryPercent, type, testType, ageSeconds = 0 }: NewEvent): EventRecord {
-    const event: RelayEvent = {
+  addEvent(button: PressedButton, press: SimulatedPress, isTest = false): EventRecord {
+    const event: relay.RelayEvent = {
       id: randomUUID(),
       sequence: this.nextSequence++,
       buttonId: button.id,
       buttonName: button.name,
       bindingId: button.binding?.id ?? null,
-      type,
-      occurredAt: new Date(Date.now() - ageSeconds * 1000).toISOString(),
+      type: isTest ? 'test' : press.type,
+      occurredAt: new Date(Date.now() - (press.ageSeconds ?? 0) * 1000).toISOString(),
       status: 'queued',
       attempts: 0,
-      ...emptyResult,
+      ...createResult(),
       waitHttpStatus: null,
       nextAttemptAt: null,
       expiresAt: null,
       deliveredAt: null,
     };
     const body = JSON.stringify({
-      event: type,
+      event: event.type,
       button_serial: button.serial,
       button_name: button.name,
       occurred_at: event.occurredAt,
       event_id: event.id,
-      battery: batteryPercent,
-      test_event: testType,
+      battery: button.batteryPercent,
+      test_event: isTest ? press.type : undefined,
     });
-    const record = { event, body, attempts: [] };
+    const record = { event, body, request: null, attempts: [], problem: null, retryDelaysMs: [] };
     this.records.set(event.id, record);
     return record;
   }
 
-  updateEvent(event: RelayEvent, changes: Partial<RelayEvent>): void {
-    Object.assign(event, changes);
+  updateEvent(event: relay.RelayEvent, changes: Partial<relay.RelayEvent>): void {
+    Object.assign(event, { waitHttpStatus: null }, changes);
     // `deleteAllData` can remove an event while its request is in flight.
-    if (!this.records.has(event.id)) return;
-    this.onEventsChanged({
-      changedEvents: [event],
-      deletedEventIds: [],
-      hasUnlistedChanges: false,
-    });
+    if (this.records.has(event.id)) this.onEventsChanged({ changedEvents: [event] });
   }
 
-  listEvents({
-    limit,
-    beforeSequence = Infinity,
-    buttonId,
-    failuresOnly,
-  }: EventQuery): RelayEvent[] {
+  listEvents(query: relay.EventQuery): relay.RelayEvent[] {
+    const { limit, beforeSequence = Infinity, buttonId, failuresOnly } = query;
     return Array.from(this.records.values(), (record) => record.event)
       .filter((event) => event.sequence < beforeSequence)
       .filter((event) => buttonId === undefined || event.buttonId === buttonId)
@@ -104,6 +88,6 @@ export class FakeEventLog {
     const finishedEvents = this.listEvents({ limit: Infinity }).filter(isFinished);
     const deletedEventIds = finishedEvents.map((event) => event.id);
     deletedEventIds.forEach((eventId) => this.records.delete(eventId));
-    this.onEventsChanged({ changedEvents: [], deletedEventIds, hasUnlistedChanges: false });
+    this.onEventsChanged({ deletedEventIds });
   }
 }

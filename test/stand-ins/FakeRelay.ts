@@ -1,11 +1,8 @@
 import { JSONRPCServer, type SimpleJSONRPCMethod } from 'json-rpc-2.0';
 import type {
-  ButtonConfiguration,
   Configuration,
   DeviceState,
-  EventDetail,
   EventQuery,
-  PressType,
   RelayChannel,
   ResendSelection,
   TestResult,
@@ -14,39 +11,40 @@ import type {
 import type { SimulatedButton, SimulatedPress } from '../support/SimulatorClient';
 import { FakeButtonManager } from './FakeButtonManager';
 import { FakeConfigurationStore } from './FakeConfigurationStore';
-import { createHeaders, FakeDeliveryQueue } from './FakeDeliveryQueue';
-import { FakeEventLog, isFinished } from './FakeEventLog';
+import { FakeDeliveryQueue } from './FakeDeliveryQueue';
+import { FakeEventLog, isFinished, type EventRecord } from './FakeEventLog';
+import { FakeStatus } from './FakeStatus';
 import { postToLoopback, type PostRequest } from './postToLoopback';
 
 /**
- * Answers the engine's interface without Swift; drive it with a `SimulatorClient`. It holds events
- * in memory, waits while offline, and posts each event once. Retries, expiry, persistence, alerts
- * and the optional setup-code fields exist in the engine alone.
+ * Answers the engine's interface without Swift; drive it with a `SimulatorClient`. It has the basic
+ * queue, retries and failure notification, in memory. Every other rule is in the engine alone.
  */
 export class FakeRelay implements RelayChannel {
   private readonly listeners = new Set<(message: string) => void>();
   private readonly rpcServer = new JSONRPCServer({ errorListener: () => {} });
   private readonly store = new FakeConfigurationStore();
   private readonly buttonManager = new FakeButtonManager((state) =>
-    this.emitNotification('pairingChanged', state),
+    this.emitMessage({ method: 'pairingChanged', params: state }),
   );
   private readonly eventLog = new FakeEventLog((changes) => {
-    this.emitNotification('eventsChanged', changes);
-    this.emitDeviceStateIfChanged();
+    const noChanges = { changedEvents: [], deletedEventIds: [], hasUnlistedChanges: false };
+    this.emitMessage({ method: 'eventsChanged', params: { ...noChanges, ...changes } });
+    this.updateDeviceState();
   });
+  private readonly status = new FakeStatus(this.store);
   private readonly queue: FakeDeliveryQueue;
-  private emittedDeviceStateJson: string;
+  private emittedDeviceStateJson = '';
 
   constructor(postRequest: PostRequest = postToLoopback) {
-    this.queue = new FakeDeliveryQueue(this.store, this.eventLog, postRequest);
-    this.emittedDeviceStateJson = JSON.stringify(this.getDeviceState());
-    const methods = { ...this.createEngineMethods(), ...this.createHardwareMethods() };
+    this.queue = new FakeDeliveryQueue(this.store, this.eventLog, this.status, postRequest);
+    const methods = this.createMethods();
     Object.entries(methods).forEach(([name, method]) => this.rpcServer.addMethod(name, method));
   }
 
   sendMessage(message: string): void {
     void this.rpcServer.receiveJSON(message).then((response) => {
-      this.emitDeviceStateIfChanged();
+      this.updateDeviceState();
       if (response) this.emitMessage(response);
     });
   }
@@ -56,8 +54,8 @@ export class FakeRelay implements RelayChannel {
     return () => this.listeners.delete(listener);
   }
 
-  private createEngineMethods(): Record<string, SimpleJSONRPCMethod> {
-    const { store, buttonManager, eventLog, queue } = this;
+  private createMethods(): Record<string, SimpleJSONRPCMethod> {
+    const { store, buttonManager, eventLog, status, queue } = this;
     return {
       getDeviceState: () => this.getDeviceState(),
       getConfiguration: () => store.configuration,
@@ -68,13 +66,14 @@ export class FakeRelay implements RelayChannel {
       deleteUnusedSecrets: () => store.deleteUnusedSecrets(),
       startPairing: () => buttonManager.startScan(),
       stopPairing: () => buttonManager.stopScan(),
-      forgetButton: ({ buttonId }: { buttonId: string }) => {
-        buttonManager.pairedButtons.delete(buttonId);
-      },
+      forgetButton: ({ buttonId }: SimulatedButton) => buttonManager.pairedButtons.delete(buttonId),
       listEvents: (query: EventQuery) => ({ events: eventLog.listEvents(query) }),
-      getEvent: ({ eventId }: { eventId: string }) => this.getEvent(eventId),
-      sendTestEvent: ({ buttonId, type }: SimulatedPress) => this.sendTestEvent(buttonId, type),
+      getEvent: ({ eventId }: { eventId: string }) => eventLog.records.get(eventId) ?? null,
+      exportEvents: () => [...eventLog.records.values()].reverse(),
+      sendTestEvent: (press: SimulatedPress) => this.sendTestEvent(press),
       resendEvents: (selection: ResendSelection) => ({ resentCount: this.resendEvents(selection) }),
+      dismissFailures: ({ buttonId }: { buttonId?: string }) =>
+        status.dismissFailures(({ event }) => !buttonId || event.buttonId === buttonId),
       clearEvents: () => eventLog.deleteFinishedEvents(),
       deleteAllData: () => {
         store.configuration = null;
@@ -83,12 +82,8 @@ export class FakeRelay implements RelayChannel {
         eventLog.records.clear();
         queue.drainQueue();
       },
-    };
-  }
 
-  private createHardwareMethods(): Record<string, SimpleJSONRPCMethod> {
-    const { store, buttonManager, queue } = this;
-    return {
+      // The simulated hardware.
       addButton: (button: SimulatedButton) => buttonManager.addButton(button),
       holdButtonForPairing: (button: SimulatedButton) => buttonManager.holdButtonForPairing(button),
       updateButton: (changes: { buttonId: string }) => buttonManager.updateButton(changes),
@@ -96,100 +91,74 @@ export class FakeRelay implements RelayChannel {
       setBluetoothState: ({ state }: { state: DeviceState['bluetoothState'] }) =>
         buttonManager.setBluetoothState(state),
       setNetworkAvailable: ({ isAvailable }: { isAvailable: boolean }) => {
-        queue.isNetworkAvailable = isAvailable;
+        status.isNetworkAvailable = isAvailable;
         queue.drainQueue();
       },
-      setSecret: ({ key, value }: { key: string; value: string }) => {
-        store.secrets.set(key, value);
-      },
+      setSecret: ({ key, value }: { key: string; value: string }) => store.secrets.set(key, value),
+      listNotifications: () => status.listNotifications(),
       listSecrets: () => Object.fromEntries(store.secrets),
     };
   }
 
   private getDeviceState(): DeviceState {
-    const buttons = this.store.listButtons().map(({ id }) => {
-      const pendingEvents = this.queue.listPendingEvents(id);
-      const [nextEvent] = pendingEvents;
-      return {
-        id,
-        ...this.buttonManager.getHardwareState(id),
-        pendingCount: pendingEvents.length,
-        waitReason: nextEvent?.errorCode ?? null,
-        nextAttemptAt: null,
-        buttonProblem: null,
-        serverProblem: null,
-        hasDelivered: false,
-        hasExchangedSecrets: false,
-        expiresAt: null,
-        outstandingPressCount: 0,
-        resendablePressCount: 0,
-        latestFailure: null,
-      };
-    });
+    const buttons = this.store.listButtons().map(({ id }) => ({
+      ...this.buttonManager.getHardwareState(id),
+      ...this.status.getDeliveryState(id, this.queue.listPendingRecords(id)),
+    }));
     return { bluetoothState: this.buttonManager.bluetoothState, storageError: null, buttons };
   }
 
-  private getBatteryPercent(button: ButtonConfiguration): number | null {
-    return this.buttonManager.getHardwareState(button.id).batteryPercent;
+  private addEvent(press: SimulatedPress, isTest = false): EventRecord {
+    const button = this.store.findButton(press.buttonId);
+    if (!button) throw new Error(`buttonId "${press.buttonId}" is not in the configuration`);
+    const { batteryPercent } = this.buttonManager.getHardwareState(button.id);
+    return this.eventLog.addEvent({ ...button, batteryPercent }, press, isTest);
   }
 
-  private recordPress({ buttonId, type, ageSeconds }: SimulatedPress): void {
-    this.buttonManager.getButton(buttonId).lastSeenAt = new Date().toISOString();
+  private recordPress(press: SimulatedPress): void {
+    const { buttonId, type, ageSeconds } = press;
+    this.buttonManager.updateButton({ buttonId, lastSeenAt: new Date().toISOString() });
     const button = this.store.findButton(buttonId);
     if (!button || button.binding?.eventsEnabled[type] === false) return;
-    const batteryPercent = this.getBatteryPercent(button);
-    this.queue.enqueueEvent(this.eventLog.addEvent({ button, batteryPercent, type, ageSeconds }));
+    this.queue.enqueueEvent(this.addEvent(press), ageSeconds);
   }
 
-  private async sendTestEvent(buttonId: string, testType: PressType): Promise<TestResult> {
-    const button = this.store.findButton(buttonId);
-    if (!button) throw new Error(`buttonId "${buttonId}" is not in the configuration`);
-    const batteryPercent = this.getBatteryPercent(button);
-    const record = this.eventLog.addEvent({ button, batteryPercent, type: 'test', testType });
-    const responsePreview = await this.queue.sendEvent(record);
+  private async sendTestEvent(press: SimulatedPress): Promise<TestResult> {
+    const record = this.addEvent(press, true);
+    const responsePreview = (await this.queue.sendEvent(record)) ?? null;
     return { event: record.event, responsePreview, message: null };
   }
 
-  private getEvent(eventId: string): EventDetail | null {
-    const record = this.eventLog.records.get(eventId);
-    if (!record) return null;
-    const { event, body, attempts } = record;
-    const binding = this.store.findBinding(event);
-    const headers = createHeaders(eventId, binding?.tokenRef ? '[redacted]' : undefined);
-    return { event, request: { host: binding?.host ?? null, headers, body }, attempts };
-  }
-
   private resendEvents(selection: ResendSelection): number {
+    const records =
+      'eventIds' in selection
+        ? selection.eventIds.flatMap((eventId) => this.eventLog.records.get(eventId) ?? [])
+        : this.status.listFailures(selection.buttonId);
     let resentCount = 0;
-    for (const record of this.eventLog.records.values()) {
-      const { event } = record;
-      const isSelected =
-        'eventIds' in selection
-          ? selection.eventIds.includes(event.id)
-          : event.status === 'failed' && event.buttonId === (selection.buttonId ?? event.buttonId);
-      const binding = this.store.findButton(event.buttonId)?.binding;
-      if (!isSelected || !isFinished(event) || !binding) continue;
-      event.bindingId = binding.id;
+    for (const record of records) {
+      const binding = this.store.findButton(record.event.buttonId)?.binding;
+      if (!binding || !isFinished(record.event)) continue;
+      record.event.bindingId = binding.id;
+      this.status.dismissFailures((other) => other === record);
       this.queue.enqueueEvent(record);
       resentCount += 1;
     }
     return resentCount;
   }
 
-  private emitDeviceStateIfChanged(): void {
+  private updateDeviceState(): void {
+    this.status.dismissFailures(
+      ({ event }) => !this.eventLog.records.has(event.id) || !this.store.hasSameBinding(event),
+    );
     const deviceState = this.getDeviceState();
     const deviceStateJson = JSON.stringify(deviceState);
     if (deviceStateJson === this.emittedDeviceStateJson) return;
     this.emittedDeviceStateJson = deviceStateJson;
-    this.emitNotification('deviceStateChanged', deviceState);
-  }
-
-  private emitNotification(method: string, params: object): void {
-    this.emitMessage({ jsonrpc: '2.0', method, params });
+    this.emitMessage({ method: 'deviceStateChanged', params: deviceState });
   }
 
   private emitMessage(message: object): void {
-    const text = JSON.stringify(message);
+    const text = JSON.stringify({ jsonrpc: '2.0', ...message });
     this.listeners.forEach((listener) => listener(text));
   }
 }

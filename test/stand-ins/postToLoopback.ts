@@ -4,17 +4,9 @@ import { text } from 'node:stream/consumers';
 import { URL } from 'node:url';
 import type { DeliveryErrorCode } from '../../modules/relay';
 
-export interface OutgoingRequest {
-  url: string;
-  headers: Record<string, string>;
-  body: string;
-}
-
-/** A response, or the reason why there was none. */
-export type PostResult =
-  { httpStatus: number; body?: string; redirectHost?: string } | { errorCode: DeliveryErrorCode };
-
-export type PostRequest = (request: OutgoingRequest) => Promise<PostResult>;
+type OutgoingRequest = { url: string; headers: Record<string, string>; body: string };
+type PostResult = { httpStatus: number; body?: string } | { errorCode: DeliveryErrorCode };
+export type PostRequest = typeof postToLoopback;
 
 const loopbackHostnames = ['127.0.0.1', 'localhost', '[::1]'];
 const timeoutMs = 15_000;
@@ -25,17 +17,13 @@ export async function postToLoopback({ url, headers, body }: OutgoingRequest): P
   if (!loopbackHostnames.includes(plainUrl.hostname)) return { errorCode: 'connectionRefused' };
   plainUrl.protocol = 'http:';
 
-  const request = createRequest(plainUrl, { method: 'POST', headers, agent: false });
-  let hasTimedOut = false;
-  request.setTimeout(timeoutMs, () => {
-    hasTimedOut = true;
-    request.destroy();
-  });
+  const signal = AbortSignal.timeout(timeoutMs);
+  const request = createRequest(plainUrl, { method: 'POST', headers, agent: false, signal });
   try {
     const [response] = (await once(request.end(body), 'response')) as [IncomingMessage];
     return { httpStatus: Number(response.statusCode), body: await text(response) };
   } catch (error) {
-    if (hasTimedOut) return { errorCode: 'responseTimeout' };
+    if (signal.aborted) return { errorCode: 'responseTimeout' };
     const isRefused = (error as NodeJS.ErrnoException).code === 'ECONNREFUSED';
     return { errorCode: isRefused ? 'connectionRefused' : 'connectionLost' };
   }

@@ -1,10 +1,33 @@
-import { RelayClient, type DeviceState, type PressType } from '../../modules/relay';
+import {
+  RelayClient,
+  type DeviceState,
+  type PairingFailure,
+  type PressType,
+} from '../../modules/relay';
 
-export interface SimulatedButton {
+/** `relay-harness` reads `batteryVoltage`, and `FakeRelay` the other two. */
+interface SimulatedBattery {
+  batteryVoltage?: number;
+  batteryPercent?: number | null;
+  isBatteryLow?: boolean;
+}
+
+export interface SimulatedButton extends SimulatedBattery {
   buttonId: string;
   /** A serial that starts with "D" is a Flic Duo. */
   serial: string;
-  batteryVoltage?: number;
+}
+
+/** `relay-harness` reads `scannerErrorCode`, and `FakeRelay` reads `pairingFailure`. */
+export interface HeldButton extends SimulatedButton {
+  scannerErrorCode?: number;
+  pairingFailure?: PairingFailure;
+}
+
+export interface ButtonChanges extends SimulatedBattery {
+  buttonId: string;
+  isInRange?: boolean;
+  isUnpaired?: boolean;
 }
 
 export interface SimulatedPress {
@@ -42,19 +65,12 @@ export class SimulatorClient extends RelayClient {
     await this.callMethod('addButton', button);
   }
 
-  /** The current or next scan pairs `button`, or fails with `scannerErrorCode`. */
-  async holdButtonForPairing(
-    button: SimulatedButton & { scannerErrorCode?: number },
-  ): Promise<void> {
+  /** The current or next scan pairs `button`, or ends with its failure. */
+  async holdButtonForPairing(button: HeldButton): Promise<void> {
     await this.callMethod('holdButtonForPairing', button);
   }
 
-  async updateButton(changes: {
-    buttonId: string;
-    isInRange?: boolean;
-    batteryVoltage?: number;
-    isUnpaired?: boolean;
-  }): Promise<void> {
+  async updateButton(changes: ButtonChanges): Promise<void> {
     await this.callMethod('updateButton', changes);
   }
 
@@ -115,7 +131,7 @@ export class SimulatorClient extends RelayClient {
     await this.callMethod('advanceClock', { seconds });
   }
 
-  /** `relay-harness` only. Resolves to every notification that this process has shown. */
+  /** Resolves to every notification that this process has shown. */
   async listNotifications(): Promise<ShownNotification[]> {
     return (await this.callMethod('listNotifications')) as ShownNotification[];
   }

@@ -55,6 +55,9 @@ function TestResultBanner({
 }): ReactNode {
   const { event, message, responsePreview } = result;
   const isDelivered = event.status === 'delivered';
+  // The status card has the same row while the denial is the button's `serverProblem`.
+  const needsSettingsRow =
+    event.errorCode === 'localNetworkDenied' && button.serverProblem?.errorCode !== event.errorCode;
   return (
     <Banner
       icon={isDelivered ? statusIcons.success : statusIcons.failure}
@@ -63,7 +66,7 @@ function TestResultBanner({
     >
       {event.httpStatus !== null && <ValueRow label="Response" value={formatResponse(event)} />}
       {responsePreview ? <TextRow text={responsePreview} isCode /> : null}
-      {event.errorCode === 'localNetworkDenied' && <OpenSettingsRow />}
+      {needsSettingsRow && <OpenSettingsRow />}
     </Banner>
   );
 }

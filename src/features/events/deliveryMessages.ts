@@ -92,6 +92,9 @@ function describeHttpStatus(httpStatus: number, button?: ButtonSummary): ErrorDe
           httpStatus === 404 && button?.hasDelivered
             ? 'It worked before, so resend in a few minutes. If that fails, ask your provider for a new setup code.'
             : newCodeSuggestion,
+        waitSuggestion: button?.binding?.retryUntilExpiry
+          ? serverSuggestions.waitSuggestion
+          : undefined,
       };
     case 408:
       return errorDescriptions.responseTimeout;

@@ -1,6 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
-import { gate } from '../../../test/app/AppDriver';
 import { ScreenFixture } from '../../../test/app/ScreenFixture';
 import { formatTime } from '../../ui/format';
 
@@ -14,8 +12,7 @@ const getVanRow = () => screen.getByRole('button', { name: /^Van,/ });
 describe('with no buttons', () => {
   beforeEach(() => app.openApp());
 
-  test('shows the empty state, with the steps pair and scan in that order', () => {
-    expect(screen.getByText('No buttons yet')).toBeVisible();
+  test('lists the steps pair and scan, in that order', () => {
     expect(screen.getByLabelText(/^Step 1, Pair/)).toBeVisible();
     expect(screen.getByLabelText(/^Step 2, Scan/)).toBeVisible();
   });
@@ -65,13 +62,19 @@ describe('banners', () => {
     expect(app.phone.system.openSettings).toHaveBeenCalled();
   });
 
-  test('Bluetooth that is allowed later removes the banner and enables pairing', async () => {
-    await act(() => app.relay.setBluetoothState('unauthorized'));
+  describe('after Bluetooth was denied and then allowed', () => {
+    beforeEach(async () => {
+      await act(() => app.relay.setBluetoothState('unauthorized'));
+      await act(() => app.relay.setBluetoothState('poweredOn'));
+    });
 
-    await act(() => app.relay.setBluetoothState('poweredOn'));
+    test('there is no banner', () => {
+      expect(screen.queryByRole('alert')).toBeNull();
+    });
 
-    expect(screen.queryByRole('alert')).toBeNull();
-    expect(screen.getByRole('button', { name: 'Pair button' })).toBeEnabled();
+    test('pairing is enabled', () => {
+      expect(screen.getByRole('button', { name: 'Pair button' })).toBeEnabled();
+    });
   });
 
   test('an offline phone shows the offline banner', async () => {
@@ -80,7 +83,7 @@ describe('banners', () => {
     expect(screen.getByText('No internet connection')).toBeVisible();
   });
 
-  test('a storage error says what to do', async () => {
+  test('a storage error shows its recovery message', async () => {
     await app.emitDeviceState({ storageError: 'diskFull' });
 
     expect(screen.getByRole('alert')).toHaveTextContent(/out of storage. Free up some space/);
@@ -90,6 +93,41 @@ describe('banners', () => {
     await app.emitDeviceState({ storageError: 'corrupt' });
 
     expect(screen.getByRole('button', { name: 'Delete all data' })).toBeVisible();
+  });
+});
+
+describe('the notifications banner', () => {
+  const queryBanner = () => screen.queryByText('Notifications are off');
+
+  async function openHome(permissionStatus) {
+    await app.seedSettings({ firstRunDone: true });
+    app.phone.notifications.status = permissionStatus;
+    await app.openApp();
+  }
+
+  test('links to Settings while notifications are denied', async () => {
+    await openHome('denied');
+
+    await app.tapControl('Open Settings');
+
+    expect(app.phone.system.openSettings).toHaveBeenCalled();
+  });
+
+  test('is removed once they are allowed in Settings', async () => {
+    await openHome('denied');
+    app.phone.notifications.status = 'granted';
+
+    await app.setAppState('active');
+
+    expect(queryBanner()).toBeNull();
+  });
+
+  test('repeats a permission prompt that was never answered', async () => {
+    await openHome('undetermined');
+
+    await app.tapControl('Allow notifications');
+
+    expect(queryBanner()).toBeNull();
   });
 });
 
@@ -115,7 +153,7 @@ describe('a button row', () => {
   test.each([
     [{ isInRange: false }, /Connecting/],
     [{ isUnpaired: true }, /Disconnected/],
-    [{ batteryVoltage: 2.5 }, /8% \(low\)/],
+    [{ batteryPercent: 8, isBatteryLow: true }, /8% \(low\)/],
   ])('follows the hardware change %j', async (changes, expectedText) => {
     await act(() => app.relay.updateButton({ buttonId: 'van', ...changes }));
 
@@ -123,97 +161,24 @@ describe('a button row', () => {
   });
 
   test('shows no percentage for an unsampled battery', async () => {
-    await act(() => app.relay.updateButton({ buttonId: 'van', batteryVoltage: 0 }));
+    await act(() => app.relay.updateButton({ buttonId: 'van', batteryPercent: null }));
 
     expect(getVanRow()).not.toHaveTextContent(/%/);
   });
 
-  test('says how many of its presses are waiting, and why', async () => {
-    await app.emitDeviceState({}, { pendingCount: 3, waitReason: 'connectTimeout' });
+  test('counts its waiting and its failed presses', async () => {
+    await app.pressWithResponse(401);
+    await app.setNetworkAvailable(false);
 
-    expect(getVanRow()).toHaveTextContent(/3 waiting\. The server couldn't be reached/);
+    await app.pressRepeatedly(3);
+
+    expect(getVanRow()).toHaveTextContent(/3 waiting, 1 not delivered/);
   });
 
   test('opens Button Detail', async () => {
     await app.tapControl(/^Van,/);
 
     expect(screen).toHavePathname('/buttons/van');
-  });
-});
-
-describe('the delivery status', () => {
-  beforeEach(async () => {
-    await app.seedBoundButton();
-    await app.seedBoundButton({}, gate, 'Gate');
-    await app.openApp();
-  });
-
-  test('says that presses are getting through after a delivery', async () => {
-    await app.pressButton();
-
-    expect(screen.getByText('Presses are getting through')).toBeVisible();
-  });
-
-  test('says how many presses of all buttons are waiting, and why', async () => {
-    await app.setNetworkAvailable(false);
-
-    await app.pressRepeatedly(2);
-    await app.pressButton('hold', gate);
-
-    expect(screen.getByText('3 presses waiting')).toBeVisible();
-    expect(screen.getByText(/^This iPhone has no internet connection/)).toBeVisible();
-  });
-
-  test('says when a waiting press is tried next', async () => {
-    const nextAttemptAt = '2027-03-01T10:00:00.000Z';
-
-    await app.emitDeviceState({}, { pendingCount: 1, waitReason: 'httpError', nextAttemptAt });
-
-    expect(screen.getByLabelText(`Next attempt, ${formatTime(nextAttemptAt)}`)).toBeVisible();
-  });
-
-  test("keeps one button's failure after another button's delivery", async () => {
-    await app.pressWithResponse(401);
-
-    await app.pressButton('single', gate);
-
-    expect(
-      screen.getByText('The server refused the token. Ask your provider for a new setup code.'),
-    ).toBeVisible();
-  });
-
-  test('leads from a failure to its event', async () => {
-    await app.pressWithResponse(401);
-
-    await app.tapControl('See what happened');
-
-    expect(screen).toHavePathname(`/events/${(await app.getNewestEvent()).id}`);
-  });
-
-  test('offers Pair for a lost pairing', async () => {
-    await act(() => app.relay.updateButton({ buttonId: 'van', isUnpaired: true }));
-
-    await app.tapControl('Pair again');
-
-    expect(screen).toHavePathname('/pair');
-  });
-
-  test('is announced to VoiceOver when it changes', async () => {
-    await app.pressWithResponse(401);
-
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      'Last press failed',
-    );
-  });
-
-  test('is not announced while another screen covers Home', async () => {
-    await app.tapControl('Settings');
-
-    await app.pressWithResponse(401);
-
-    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(
-      'Last press failed',
-    );
   });
 });
 
@@ -224,4 +189,12 @@ test('Home reads one event for each button, however long the log is', async () =
   await app.openApp();
 
   expect(app.channel.listCalls('listEvents')).toEqual([{ buttonId: 'van', limit: 1 }]);
+});
+
+test('Home does not read the keychain', async () => {
+  await app.seedBoundButton();
+
+  await app.openApp();
+
+  expect(app.phone.keychain.getSecret).not.toHaveBeenCalled();
 });

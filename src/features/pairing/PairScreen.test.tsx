@@ -46,23 +46,23 @@ describe('while scanning', () => {
   });
 
   test('a button that is paired to another phone shows "Hold 7 s to reset"', async () => {
-    await app.holdButtonForPairing({ ...van, scannerErrorCode: 10 });
+    await app.holdButtonForPairing({ ...van, pairingFailure: 'connectedToAnotherDevice' });
 
     expect(screen.getByText('Hold 7 s to reset')).toBeVisible();
   });
 
   test.each([
-    [2, /hold the button for 7 seconds/],
-    [3, /Forget it in Settings > Bluetooth/],
-    [4, /tap Pair/],
-    [6, /locked to another brand/],
-    [9, /couldn't be verified/],
-    [10, /Disconnect it from the other phone or hub/],
-    [11, /Remove it from another app/],
-    [15, /Move closer/],
-    [17, /Disconnect another Bluetooth device/],
-  ])('scanner error %i shows %s', async (scannerErrorCode, expectedText) => {
-    await app.holdButtonForPairing({ ...van, scannerErrorCode });
+    ['notFound', /hold the button for 7 seconds/],
+    ['staleSystemPairing', /Forget it in Settings > Bluetooth/],
+    ['pairingDeclined', /tap Pair/],
+    ['lockedToAnotherBrand', /locked to another brand/],
+    ['verificationFailed', /couldn't be verified/],
+    ['connectedToAnotherDevice', /Disconnect it from the other phone or hub/],
+    ['tooManyApps', /Remove it from another app/],
+    ['connectionFailed', /Move closer/],
+    ['connectionLimitReached', /Disconnect another Bluetooth device/],
+  ])('the failure %s shows %s', async (pairingFailure, expectedText) => {
+    await app.holdButtonForPairing({ ...van, pairingFailure });
 
     expect(screen.getByText(expectedText)).toBeVisible();
   });

@@ -14,12 +14,13 @@ const minDays = 1;
 const maxDays = 30;
 const dayMs = 86_400_000;
 
-async function countPrunableEvents(relay: RelayClient, retentionDays: number): Promise<number> {
+/** The engine prunes by the time at which an event finished, which is never before `occurredAt`. */
+async function hasPrunableEvents(relay: RelayClient, retentionDays: number): Promise<boolean> {
   const cutoffTime = Date.now() - retentionDays * dayMs;
-  return (await relay.exportEvents()).filter(
+  return (await relay.exportEvents()).some(
     ({ event: { status, occurredAt } }) =>
       (status === 'delivered' || status === 'failed') && Date.parse(occurredAt) < cutoffTime,
-  ).length;
+  );
 }
 
 export function RetentionSection(): ReactNode {
@@ -35,12 +36,11 @@ export function RetentionSection(): ReactNode {
 
   const [decrementDays] = useAction(saveFailureTitle, async () => {
     const nextDays = retentionDays - 1;
-    const eventCount = await countPrunableEvents(relay, nextDays);
     const isConfirmed =
-      eventCount === 0 ||
+      !(await hasPrunableEvents(relay, nextDays)) ||
       (await dialogs.confirmAction({
-        title: `Delete ${formatCount(eventCount, 'event')}?`,
-        message: `Events older than ${formatCount(nextDays, 'day')} are deleted from the log now. It can't be undone.`,
+        title: `Delete events older than ${formatCount(nextDays, 'day')}?`,
+        message: "They are deleted from the log now, including failed presses. It can't be undone.",
         confirmLabel: 'Delete',
         isDestructive: true,
       }));

@@ -13,9 +13,12 @@ const readSettings = async () => (await app.relay.getConfiguration()).settings;
 describe('on a fresh install', () => {
   beforeEach(() => app.openApp('/settings'));
 
-  test('only failures notify, and events are kept for 7 days', () => {
+  test('only failures notify', () => {
     expect(getSwitch('Notify on failure')).toBeChecked();
     expect(getSwitch('Notify on delivery')).not.toBeChecked();
+  });
+
+  test('events are kept for 7 days', () => {
     expect(screen.getByText('Keep events for 7 days')).toBeVisible();
   });
 
@@ -43,12 +46,19 @@ describe('on a fresh install', () => {
     expect(await readSettings()).toMatchObject({ retentionDays });
   });
 
-  test('a failed save restores the switch and says so', async () => {
+  test('a failed save restores the switch', async () => {
     app.channel.failMethod('setConfiguration');
 
     await app.setSwitch('Notify on failure', false);
 
     expect(getSwitch('Notify on failure')).toBeChecked();
+  });
+
+  test('a failed save shows the save-failure alert', async () => {
+    app.channel.failMethod('setConfiguration');
+
+    await app.setSwitch('Notify on failure', false);
+
     expect(app.phone.dialogs.showAlert).toHaveBeenCalledWith(saveFailureAlert);
   });
 
@@ -92,14 +102,41 @@ test.each([
   expect(screen.getByRole('button', { name })).toBeDisabled();
 });
 
+describe('"Fewer days" with an event that is 5.5 days old', () => {
+  beforeEach(async () => {
+    await app.seedButton();
+    await app.relay.simulatePress({ buttonId: 'van', type: 'single', ageSeconds: 5.5 * 86_400 });
+    await app.openApp('/settings');
+    await app.tapControl('Fewer days');
+  });
+
+  test('does not ask while the event is kept', () => {
+    expect(app.phone.dialogs.confirmAction).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    [true, 5],
+    [false, 6],
+  ])('asks before deleting it, and the answer %s saves %i days', async (answer, retentionDays) => {
+    app.phone.dialogs.confirmAction.mockResolvedValue(answer);
+
+    await app.tapControl('Fewer days');
+
+    expect(await readSettings()).toMatchObject({ retentionDays });
+  });
+});
+
 describe('with notifications denied', () => {
   beforeEach(async () => {
     app.phone.notifications.status = 'denied';
     await app.openApp('/settings');
   });
 
-  test('the failure toggle is off, with a hint', () => {
+  test('the failure toggle is off', () => {
     expect(getSwitch('Notify on failure')).not.toBeChecked();
+  });
+
+  test('a hint is shown', () => {
     expect(screen.getByText(/^Notifications are turned off for Button Relay/)).toBeVisible();
   });
 
@@ -151,7 +188,7 @@ describe('Delete all data', () => {
     expect(await app.listSavedButtons()).toHaveLength(1);
   });
 
-  test('says so when it fails', async () => {
+  test('shows an alert when it fails', async () => {
     app.channel.failMethod('deleteAllData', 'ioError');
 
     await app.tapControl('Delete all data');
