@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import { useAtom } from 'jotai';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { ListGroup } from '../../ui/ListGroup';
 import { StatusHeader } from '../../ui/StatusHeader';
@@ -19,39 +19,46 @@ const screenOptions = { headerRight: () => <LogToolbar /> };
 
 export function EventLogScreen(): ReactNode {
   const [filter, setFilter] = useAtom(logFilterAtom);
+  const header = (
+    <>
+      <LogFilters filter={filter} onChange={setFilter} />
+      <ResendAllButton buttonId={filter.buttonId} />
+    </>
+  );
+  return (
+    <>
+      <EventList filter={filter} header={header} />
+      <Stack.Screen options={screenOptions} />
+    </>
+  );
+}
+
+function EventList({ filter, header }: { filter: EventFilter; header: ReactElement }): ReactNode {
   const { events, status, reloadEvents, loadNextPage } = useEvents(filter, pageSize);
   const isLoaded = status === 'loaded';
 
   return (
-    <>
-      <FlatList
-        testID="event-list"
-        contentContainerStyle={styles.content}
-        contentInsetAdjustmentBehavior="automatic"
-        data={events}
-        keyExtractor={(event) => event.id}
-        renderItem={({ item: event, index }) => (
-          <ListGroup isFirst={index === 0} isLast={isLoaded && index === events.length - 1}>
-            <EventRow event={event} showsButtonName />
-          </ListGroup>
-        )}
-        onEndReached={loadNextPage}
-        ListHeaderComponent={
-          <>
-            <LogFilters filter={filter} onChange={setFilter} />
-            <ResendAllButton buttonId={filter.buttonId} />
-          </>
-        }
-        ListHeaderComponentStyle={styles.header}
-        ListEmptyComponent={isLoaded ? <EmptyLog failuresOnly={filter.failuresOnly} /> : undefined}
-        ListFooterComponent={
-          <ListGroup isFirst={events.length === 0}>
-            <LoadStatus status={status} onRetry={reloadEvents} />
-          </ListGroup>
-        }
-      />
-      <Stack.Screen options={screenOptions} />
-    </>
+    <FlatList
+      testID="event-list"
+      contentContainerStyle={styles.content}
+      contentInsetAdjustmentBehavior="automatic"
+      data={events}
+      keyExtractor={(event) => event.id}
+      renderItem={({ item: event, index }) => (
+        <ListGroup isFirst={index === 0} isLast={isLoaded && index === events.length - 1}>
+          <EventRow event={event} showsButtonName />
+        </ListGroup>
+      )}
+      onEndReached={loadNextPage}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={isLoaded ? <EmptyLog failuresOnly={filter.failuresOnly} /> : undefined}
+      ListFooterComponent={
+        <ListGroup isFirst={events.length === 0}>
+          <LoadStatus status={status} onRetry={reloadEvents} />
+        </ListGroup>
+      }
+    />
   );
 }
 

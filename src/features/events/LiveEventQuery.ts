@@ -77,7 +77,10 @@ export class LiveEventQuery {
 
     if (minSequence !== undefined && nextEvents.length < this.limit) {
       await this.readOlderEvents(nextEvents);
-    } else {
+    } else if (
+      nextEvents.length !== events.length ||
+      nextEvents.some(({ id }) => outdatedIds.has(id))
+    ) {
       this.setResult({ events: nextEvents, status });
     }
   }
