@@ -30,9 +30,20 @@ input[enterkeyhint] {
   outline: none;
 }
 
-/* Header title. A long one stays clear of the back button. */
+/* Text: Yoga shrinks it below the width of its longest word, and CSS does not by default. */
+div[dir='auto'] {
+  min-width: 0;
+}
+
+/* Header title: centered, and clear of the buttons on both sides. */
+div:has(> h1:only-child) {
+  position: absolute;
+  inset: 0 88px;
+  align-items: center;
+  max-width: none !important;
+  margin: 0 !important;
+}
 h1:only-child {
-  padding-inline: 16px;
   font:
     600 17px -apple-system,
     BlinkMacSystemFont,

@@ -80,6 +80,27 @@ describe('after pairing "Van" and confirming a valid code', () => {
     await saveScreenshot('queued-press');
   });
 
+  test('a press that gets status 500 is retried', async () => {
+    await page.getByLabel('Endpoint status code').fill('500');
+    await clickButton(page, 'Press');
+    await readAppText('1 press waiting');
+
+    await page.getByLabel('Endpoint status code').fill('200');
+
+    expect(await readAppText('getting through')).toBe('Presses are getting through');
+  });
+
+  test('a failed press shows its notification in the panel', async () => {
+    await page.getByLabel('Endpoint status code').fill('401');
+
+    await clickButton(page, 'Press');
+
+    const title = page
+      .getByRole('log', { name: 'Notifications' })
+      .getByRole('heading', { level: 3 });
+    expect(await title.innerText()).toBe('Press not delivered');
+  });
+
   test('a press gets the status code that is set in the panel', async () => {
     await page.getByLabel('Endpoint status code').fill('401');
 

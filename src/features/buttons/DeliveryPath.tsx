@@ -21,8 +21,7 @@ export function DeliveryPath({ statuses }: { statuses: DeliveryStatus[] }): Reac
     ],
     ', and ',
   );
-  // A past failure puts no symbol on a connection that works.
-  const healthyStatus = statuses.find((status) => status.buttons.length === 0);
+  const internetStatus = failureText ? internetFailure : statuses[0];
   return (
     <View
       accessible
@@ -41,10 +40,7 @@ export function DeliveryPath({ statuses }: { statuses: DeliveryStatus[] }): Reac
       <PathNode label="iPhone">
         <CircledSymbol symbol="iphone" />
       </PathNode>
-      <PathConnection
-        icon={(internetFailure ?? healthyStatus)?.icon}
-        isDashed={internetFailure !== undefined}
-      />
+      <PathConnection icon={internetStatus?.icon} isDashed={internetFailure !== undefined} />
       <PathNode label="Server">
         <CircledSymbol symbol="server.rack" />
       </PathNode>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionStack } from '../../ui/ActionButton';
 import { Banner } from '../../ui/Banner';
+import { statusIcons } from '../../ui/Icon';
 import { ListGroup } from '../../ui/ListGroup';
 import { AnnouncedStatusHeader } from '../../ui/StatusHeader';
 import { DeliveryPath } from './DeliveryPath';
@@ -22,6 +23,10 @@ export function StatusCard({
   showsButtonNames,
 }: StatusCardProps): ReactNode {
   const leadingStatus = summaryTitle === undefined ? statuses[0] : undefined;
+  // With two working connections, the path would hide that presses have failed.
+  const hasOnlyPastFailures = statuses.every(
+    ({ kind, failedConnection }) => kind === 'outstanding' && !failedConnection,
+  );
   const getCaption = (status?: DeliveryStatus): string | undefined =>
     showsButtonNames ? status?.buttons.map(({ name }) => name).join(', ') : undefined;
 
@@ -30,6 +35,7 @@ export function StatusCard({
       <ListGroup>
         <View style={styles.header}>
           <AnnouncedStatusHeader
+            icon={hasOnlyPastFailures ? statusIcons.failure : undefined}
             illustration={<DeliveryPath statuses={statuses} />}
             caption={getCaption(leadingStatus)}
             title={leadingStatus?.title ?? summaryTitle ?? ''}

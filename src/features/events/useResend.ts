@@ -41,7 +41,7 @@ export function useResendAll(buttons: ButtonSummary[]): (() => void) | null {
     const hosts = new Set(affectedButtons.map(({ binding }) => binding?.host));
     const isConfirmed = await dialogs.confirmAction({
       title: `Resend ${formatPressCount(pressCount)}?`,
-      message: `However old a press is, it goes to its button's server: ${[...hosts].join(', ')}.`,
+      message: `Sends to ${[...hosts].join(', ')}, however long ago the button was pressed.`,
       confirmLabel: 'Resend',
     });
     if (!isConfirmed) return;

@@ -58,7 +58,11 @@ export function ButtonRow({ button }: { button: ButtonSummary }): ReactNode {
           {lastTime}
         </AppText>
       </WrappingRow>
-      {undeliveredText !== '' && <AppText variant="footnote">{undeliveredText}</AppText>}
+      {undeliveredText !== '' && (
+        <AppText variant="caption" color={button.latestFailure ? 'failed' : 'waiting'}>
+          {undeliveredText}
+        </AppText>
+      )}
     </ListRow>
   );
 }

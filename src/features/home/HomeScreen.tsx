@@ -25,16 +25,20 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen>
       <Stack.Screen options={screenOptions} />
-      <ActionStack>
-        <HomeBanners />
-        {isEmpty ? <EmptyHome /> : <OverallStatus buttons={buttons} />}
-      </ActionStack>
-      {!isEmpty && (
-        <Section title="Buttons">
-          {buttons.map((button) => (
-            <ButtonRow key={button.id} button={button} />
-          ))}
-        </Section>
+      {isEmpty ? (
+        <EmptyHome />
+      ) : (
+        <>
+          <ActionStack>
+            <HomeBanners />
+            <OverallStatus buttons={buttons} />
+          </ActionStack>
+          <Section title="Buttons">
+            {buttons.map((button) => (
+              <ButtonRow key={button.id} button={button} />
+            ))}
+          </Section>
+        </>
       )}
       <ActionStack>
         <ActionButton
@@ -72,6 +76,7 @@ function HomeToolbar(): ReactNode {
 function EmptyHome(): ReactNode {
   return (
     <>
+      <HomeBanners />
       <StatusHeader
         illustration={<ButtonIllustration size={104} />}
         title="No buttons yet"

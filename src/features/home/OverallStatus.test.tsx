@@ -24,6 +24,14 @@ test('adds up the waiting presses of all buttons', async () => {
   expect(screen.getByRole('heading', { name: '3 presses waiting' })).toBeVisible();
 });
 
+test('leads with the waiting press of one button while offline', async () => {
+  await app.setNetworkAvailable(false);
+
+  await app.pressButton();
+
+  expect(screen.getByRole('heading', { name: '1 press waiting' })).toBeVisible();
+});
+
 test.each([
   ['Next attempt', { nextAttemptAt: earlierTime, expiresAt: laterTime }],
   ['Fails if not sent by', { nextAttemptAt: laterTime, expiresAt: earlierTime }],

@@ -7,12 +7,18 @@ import { listDeliveryStatuses } from '../buttons/deliveryStatus';
 export function OverallStatus({ buttons }: { buttons: ButtonSummary[] }): ReactNode {
   const { storageError } = usePhoneState();
   const statuses = listDeliveryStatuses(buttons, storageError);
-  const affectedCount = new Set(statuses.flatMap((status) => status.buttons)).size;
-  const hasMixedProblems = !storageError && statuses[0]?.buttons.length !== affectedCount;
+  // Being offline is a problem of the phone, so it does not count a button that has no other.
+  const affectedButtons = buttons.filter((button) =>
+    statuses.some((status) => status.kind !== 'offline' && status.buttons.includes(button)),
+  );
+  const hasMixedProblems =
+    !storageError && affectedButtons.some((button) => !statuses[0]?.buttons.includes(button));
   return (
     <StatusCard
       statuses={statuses}
-      summaryTitle={hasMixedProblems ? `${affectedCount} buttons need attention` : undefined}
+      summaryTitle={
+        hasMixedProblems ? `${affectedButtons.length} buttons need attention` : undefined
+      }
       showsButtonNames={buttons.length > 1}
     />
   );
