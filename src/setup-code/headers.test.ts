@@ -81,8 +81,8 @@ describe('token_header_name', () => {
   });
 
   test('must not also be in headers', () => {
-    const verdict = verifyFields({ token_header_name: 'X-Key', headers: { 'x-key': '1' } });
+    const result = verifyFields({ token_header_name: 'X-Key', headers: { 'x-key': '1' } });
 
-    expect(verdict.detail).toBe('token_header_name must not also be a name in headers');
+    expect(result.detail).toBe('token_header_name must not also be a name in headers');
   });
 });

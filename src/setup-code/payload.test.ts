@@ -37,7 +37,7 @@ describe('the scanned text', () => {
     ['indentation', (text) => JSON.stringify(JSON.parse(text), null, 2)],
     ['\\u escapes', (text) => text.replaceAll('x', '\\u0078')],
     ['escaped slashes', (text) => text.replaceAll('/', '\\/')],
-  ])('gets the same verdict with %s', (_, reformatText) => {
+  ])('gets the same result with %s', (_, reformatText) => {
     expect(verifyText(reformatText(createSetupCodeText()))).toEqual(verifyFields({}));
   });
 
@@ -47,7 +47,7 @@ describe('the scanned text', () => {
     expect(verifyText(text)).toEqual(createMalformedResult(expect.stringContaining('RFC 8785')));
   });
 
-  test('gets a verdict with 3,900 nested arrays in an unknown field', () => {
+  test('does not throw with 3,900 nested arrays in an unknown field', () => {
     const nestedArrays = '['.repeat(3900) + ']'.repeat(3900);
     const text = createSetupCodeText().replace('{', `{"note":${nestedArrays},`);
 

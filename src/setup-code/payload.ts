@@ -83,6 +83,11 @@ const payloadSchema = z
 
 export type Payload = z.infer<typeof payloadSchema>;
 
+export interface ParsedPayload {
+  payload: Payload;
+  canonicalJson: string;
+}
+
 function parseJson(text: string): unknown {
   try {
     // `trim` also removes a byte order mark.
@@ -105,7 +110,7 @@ function canonicalizeFields(fields: JsonObject): string {
 }
 
 /** Runs the `malformed` and `unsupported_version` checks, and throws at the first failure. */
-export function parsePayload(text: string): { payload: Payload; canonicalJson: string } {
+export function parsePayload(text: string): ParsedPayload {
   if (text.length > maxTextLength) {
     throw new SetupCodeError(
       'malformed',

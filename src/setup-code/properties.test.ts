@@ -8,7 +8,7 @@ import {
 import { getCanonicalJson, setupCodeFields, verifySetupCode } from '.';
 
 const parameters = { seed: 1, numRuns: 300 };
-const anyVerdict = { isAccepted: expect.any(Boolean) };
+const anyResult = { isAccepted: expect.any(Boolean) };
 
 const unicodeText = fc.string({ unit: 'binary', minLength: 1 });
 const fieldNames = fc.constantFrom(...setupCodeFields.map(({ name }) => name), 'note', 'toJSON');
@@ -34,28 +34,28 @@ function verifyText(text) {
   return verifySetupCode(text, issueTime, null);
 }
 
-test('any text gets a verdict', () => {
+test('any text does not throw', () => {
   const property = fc.property(fc.oneof(unicodeText, fc.json()), (text) => {
-    expect(verifyText(text)).toMatchObject(anyVerdict);
+    expect(verifyText(text)).toMatchObject(anyResult);
   });
   fc.assert(property, parameters);
 });
 
-test('a code with any JSON value in any fields gets a verdict', () => {
+test('a code with any JSON value in any fields does not throw', () => {
   const changes = fc.dictionary(fieldNames, fc.jsonValue(), { maxKeys: 3 });
   const property = fc.property(validTexts, changes, (text, fields) => {
-    expect(verifyText(tamperWithSetupCode(text, fields))).toMatchObject(anyVerdict);
+    expect(verifyText(tamperWithSetupCode(text, fields))).toMatchObject(anyResult);
   });
   fc.assert(property, parameters);
 });
 
-test('a code with any character replaced gets a verdict', () => {
+test('a code with any character replaced does not throw', () => {
   const property = fc.property(validTexts, fc.nat(), fc.nat(0xffff), (text, offset, codeUnit) => {
     const index = offset % text.length;
     const damagedText =
       text.slice(0, index) + String.fromCharCode(codeUnit) + text.slice(index + 1);
 
-    expect(verifyText(damagedText)).toMatchObject(anyVerdict);
+    expect(verifyText(damagedText)).toMatchObject(anyResult);
   });
   fc.assert(property, parameters);
 });
@@ -67,16 +67,16 @@ test('any signed code with valid fields is accepted', () => {
   fc.assert(property, parameters);
 });
 
-test('the order of the keys never changes the verdict', () => {
+test('the order of the keys never changes the result', () => {
   const property = fc.property(validTexts, fc.gen(), (text, generateValue) => {
     const entries = Object.entries(JSON.parse(text));
     const shuffledEntries = generateValue(fc.shuffledSubarray, entries, {
       minLength: entries.length,
     });
 
-    const verdict = verifyText(JSON.stringify(Object.fromEntries(shuffledEntries)));
+    const result = verifyText(JSON.stringify(Object.fromEntries(shuffledEntries)));
 
-    expect(verdict).toEqual(verifyText(text));
+    expect(result).toEqual(verifyText(text));
   });
   fc.assert(property, parameters);
 });
@@ -96,9 +96,9 @@ test('the detail of a rejection never quotes the URL, the token or the key', () 
     .tuple(fc.constantFrom('', 'http://', 'https://', 'https://a.example/', '\n'), unicodeText)
     .map(([prefix, suffix]) => `${prefix}s3cret${suffix}`);
   const property = fc.property(secrets, secrets, secrets, (url, tok, k) => {
-    const verdict = verifyFields({ url, tok, k, iat: 2 ** 40 });
+    const result = verifyFields({ url, tok, k, iat: 2 ** 40 });
 
-    expect(verdict.detail).not.toContain('s3cret');
+    expect(result.detail).not.toContain('s3cret');
   });
   fc.assert(property, parameters);
 });

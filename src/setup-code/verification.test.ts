@@ -93,9 +93,9 @@ describe('the order of the checks', () => {
   test.each(faults)('puts $reason before every later reason', (fault) => {
     const remainingFields = faults.slice(faults.indexOf(fault)).map(({ fields }) => fields);
 
-    const verdict = verifyRebind(Object.assign({}, ...remainingFields), 'other-key');
+    const result = verifyRebind(Object.assign({}, ...remainingFields), 'other-key');
 
-    expect(verdict.reason).toBe(fault.reason);
+    expect(result.reason).toBe(fault.reason);
   });
 });
 

@@ -1,6 +1,6 @@
 import { SetupCodeError } from './SetupCodeError';
 import { normalizeEndpointUrl } from './endpointUrl';
-import { parsePayload, type Payload } from './payload';
+import { parsePayload, type ParsedPayload, type Payload } from './payload';
 import { computeSignature } from './signature';
 import type { CurrentBinding, SetupCode, VerificationResult } from './types';
 
@@ -11,7 +11,7 @@ const maxClockSkewSeconds = 300;
  * only after `verifySetupCode` has accepted it.
  */
 export function parseSetupCode(text: string, now: Date): VerificationResult {
-  return getVerdict(() => createSetupCode(parsePayload(text).payload, now));
+  return getVerificationResult(() => createSetupCode(parsePayload(text).payload, now));
 }
 
 /** Runs every check in order. `currentBinding` is null when the target button is unbound. */
@@ -20,13 +20,14 @@ export function verifySetupCode(
   now: Date,
   currentBinding: CurrentBinding | null,
 ): VerificationResult {
-  return getVerdict(() => {
-    const { payload, canonicalJson } = parsePayload(text);
+  return getVerificationResult(() => {
+    const parsedPayload = parsePayload(text);
+    const { payload } = parsedPayload;
     const setupCode = createSetupCode(payload, now);
     if (currentBinding) checkRebind(payload, currentBinding);
 
     const signingKey = currentBinding ? currentBinding.signingKey : payload.k;
-    if (payload.sig.toLowerCase() !== computeSignature(canonicalJson, signingKey)) {
+    if (!isSignedWith(parsedPayload, signingKey)) {
       const keyName = currentBinding ? "the previous code's k" : 'k';
       throw new SetupCodeError(
         'invalid_signature',
@@ -37,12 +38,27 @@ export function verifySetupCode(
   });
 }
 
+/** Returns the key that signed `text`: one of `storedKeys`, or the code's own `k`. */
+export function findSigningKey(text: string, storedKeys: string[]): string | undefined {
+  try {
+    const parsedPayload = parsePayload(text);
+    return [...storedKeys, parsedPayload.payload.k].find((key) => isSignedWith(parsedPayload, key));
+  } catch (error) {
+    if (!(error instanceof SetupCodeError)) throw error;
+    return undefined;
+  }
+}
+
 /** Returns whether the button with `serial` may use `setupCode`. */
 export function matchesSerial({ targetSerial }: SetupCode, serial: string): boolean {
   return targetSerial === null || targetSerial === serial.toUpperCase();
 }
 
-function getVerdict(runChecks: () => SetupCode): VerificationResult {
+function isSignedWith({ payload, canonicalJson }: ParsedPayload, signingKey: string): boolean {
+  return payload.sig.toLowerCase() === computeSignature(canonicalJson, signingKey);
+}
+
+function getVerificationResult(runChecks: () => SetupCode): VerificationResult {
   try {
     return { isAccepted: true, setupCode: runChecks() };
   } catch (error) {

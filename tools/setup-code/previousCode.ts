@@ -1,10 +1,5 @@
 import { readFileSync } from 'node:fs';
-import {
-  extractSetupCode,
-  parseSetupCode,
-  type CurrentBinding,
-  type JsonObject,
-} from '../../src/setup-code';
+import { parseSetupCode, type CurrentBinding, type JsonObject } from '../../src/setup-code';
 import type { IssuedCode } from './issueCode';
 
 export interface PreviousCode {
@@ -37,7 +32,7 @@ export function readPreviousCode(
 
 /** The signature is not checked: a code that rotated `k` was signed with an even earlier key. */
 export function readCodeFile(filePath: string, now: Date): IssuedCode {
-  const text = extractSetupCode(readFileSync(filePath, 'utf8')).trim();
+  const text = readFileSync(filePath, 'utf8').trim();
   const result = parseSetupCode(text, now);
   if (!result.isAccepted) throw new Error(`${filePath} is not a setup code: ${result.detail}`);
   return { text, setupCode: result.setupCode };

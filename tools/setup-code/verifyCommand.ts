@@ -24,9 +24,10 @@ export const verifyCommand = new Command('verify')
 
 function verifyCode(filePath: string, options: VerifyOptions): void {
   const now = new Date();
-  const text = extractSetupCode(readFileSync(filePath, 'utf8'));
   const currentBinding = readPreviousCode(options.previous, now)?.binding ?? null;
-  const result = verifySetupCode(text, now, currentBinding);
+  const storedKeys = currentBinding ? [currentBinding.signingKey] : [];
+  const { text, rejection } = extractSetupCode(readFileSync(filePath, 'utf8'), storedKeys);
+  const result = rejection ?? verifySetupCode(text, now, currentBinding);
 
   console.log(options.json ? formatResultJson(result) : formatResultText(result, text));
   if (!result.isAccepted) process.exitCode = 1;
