@@ -1,11 +1,11 @@
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { Binding } from '../../../modules/relay';
-import { useServices } from '../../services/ServicesContext';
-import { useAsyncValue } from '../../services/useAsyncValue';
 import { Section } from '../../ui/Section';
 import { ActionRow, TextRow, ValueRow } from '../../ui/rows';
 import { SecretRow } from './SecretRow';
-import { readBindingSecrets, type BindingSecrets } from './bindingSecrets';
+import type { BindingSecrets } from './bindingSecrets';
+import { mask } from './masking';
+import { useBindingSecrets } from './useBindingSecrets';
 
 interface EndpointSectionProps {
   binding: Binding;
@@ -13,18 +13,10 @@ interface EndpointSectionProps {
 }
 
 export function EndpointSection({ binding, onRescan }: EndpointSectionProps): ReactNode {
-  const { keychain } = useServices();
-  const { host, urlRef, tokenRef, signingKeyRef } = binding;
-  const secrets = useAsyncValue(
-    useCallback(
-      () => readBindingSecrets(keychain, { urlRef, tokenRef, signingKeyRef }),
-      [keychain, urlRef, tokenRef, signingKeyRef],
-    ),
-  );
-
+  const secrets = useBindingSecrets(binding);
   return (
     <Section title="Endpoint">
-      <ValueRow label="Host" value={host} />
+      <ValueRow label="Host" value={binding.host} />
       {secrets.value && <SecretRows {...secrets.value} />}
       {secrets.status === 'failed' && (
         <>
@@ -37,14 +29,22 @@ export function EndpointSection({ binding, onRescan }: EndpointSectionProps): Re
   );
 }
 
-function SecretRows({ url, token }: BindingSecrets): ReactNode {
+function SecretRows({ url, token, headers }: BindingSecrets): ReactNode {
   const path = new URL(url).pathname;
-  // With no token, the path is the credential.
-  if (token === null) return <SecretRow label="Path" secret={path} />;
   return (
     <>
-      <ValueRow label="Path" value={path} isCode />
-      <SecretRow label="Token" secret={token} />
+      {token === null ? (
+        // With no token, the path is the credential.
+        <SecretRow label="Path" secret={path} />
+      ) : (
+        <>
+          <ValueRow label="Path" value={path} isCode />
+          <SecretRow label="Token" secret={token} />
+        </>
+      )}
+      {Object.keys(headers).map((name) => (
+        <ValueRow key={name} label={name} value={mask} isCode />
+      ))}
     </>
   );
 }

@@ -3,11 +3,12 @@ import { useState, type ReactNode } from 'react';
 import type { ButtonConfiguration } from '../../../modules/relay';
 import { useServices } from '../../services/ServicesContext';
 import { useAppStore } from '../../store/AppStoreProvider';
+import { useButtons } from '../../store/selectors';
 import { ActionButton, ActionStack } from '../../ui/ActionButton';
 import { TextField } from '../../ui/TextField';
 import { saveFailureTitle, useAction } from '../../ui/useAction';
 import { renameButton } from './actions';
-import { parseButtonName } from './buttonName';
+import { listOtherNames, parseButtonName } from './buttonName';
 
 /** A button below the name. It saves the name, then calls `onSaved`. */
 interface SubmitAction {
@@ -33,9 +34,10 @@ export function NameForm({
 }: NameFormProps): ReactNode {
   const { dialogs, system } = useServices();
   const appStore = useAppStore();
+  const buttons = useButtons();
   const [draft, setDraft] = useState<string | null>(null);
   const text = draft ?? button.name;
-  const { name, error } = parseButtonName(text);
+  const { name, error } = parseButtonName(text, listOtherNames(buttons, button.id));
 
   async function confirmDiscard(leaveScreen: () => void): Promise<void> {
     const isConfirmed = await dialogs.confirmAction({

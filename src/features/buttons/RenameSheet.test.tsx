@@ -1,22 +1,28 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { gate } from '../../../test/app/AppDriver';
 import { saveFailureAlert, ScreenFixture } from '../../../test/app/ScreenFixture';
 
 let app: ScreenFixture;
 beforeEach(async () => {
   app = new ScreenFixture();
   await app.seedBoundButton();
+  await app.seedButton(gate, 'Gate');
   await app.openApp('/buttons/van');
   await app.tapControl('Rename');
 });
 
-test.each(['Truck', '🚚'.repeat(40)])(
+async function readSavedName() {
+  return (await app.listSavedButtons())[0].name;
+}
+
+test.each(['Truck', 'VAN', '🚚'.repeat(40)])(
   'Save stores the name %s and closes the sheet',
   async (name) => {
     await app.typeName(name);
 
     await app.tapControl('Save');
 
-    expect(await app.listSavedButtons()).toMatchObject([{ name }]);
+    expect(await readSavedName()).toBe(name);
     expect(screen).toHavePathname('/buttons/van');
   },
 );
@@ -34,7 +40,7 @@ test('the return key saves', async () => {
 
   await fireEvent(screen.getByLabelText('Name'), 'submitEditing');
 
-  expect(await app.listSavedButtons()).toMatchObject([{ name: 'Truck' }]);
+  expect(await readSavedName()).toBe('Truck');
 });
 
 test('Home shows the new name', async () => {
@@ -48,6 +54,7 @@ test('Home shows the new name', async () => {
 
 test.each([
   ['   ', 'Enter a name.'],
+  ['Gate', 'Another button has this name.'],
   ['a'.repeat(41), 'Use at most 40 characters.'],
 ])('the name %j is refused with "%s"', async (name, error) => {
   await app.typeName(name);
@@ -55,10 +62,10 @@ test.each([
   await app.tapControl('Save');
 
   expect(screen.getByText(error)).toBeVisible();
-  expect(await app.listSavedButtons()).toMatchObject([{ name: 'Van' }]);
+  expect(await readSavedName()).toBe('Van');
 });
 
-test('a failed save says so and keeps the typed name', async () => {
+test('a failed save shows the save-failure alert and keeps the typed name', async () => {
   app.channel.failMethod('setConfiguration');
   await app.typeName('Truck');
 
@@ -83,5 +90,5 @@ test('Cancel, then Discard, closes the sheet without saving', async () => {
   await app.tapControl('Cancel');
 
   expect(screen).toHavePathname('/buttons/van');
-  expect(await app.listSavedButtons()).toMatchObject([{ name: 'Van' }]);
+  expect(await readSavedName()).toBe('Van');
 });

@@ -81,6 +81,40 @@ describe('a token of 12 characters', () => {
   });
 });
 
+describe('a token that a reply replaces', () => {
+  beforeEach(async () => {
+    await openBoundButton({ token });
+    app.postRequest.mockImplementation(async () => {
+      await app.relay.setSecret('van.token', 'next-token-5678');
+      return { httpStatus: 200 };
+    });
+  });
+
+  test('shows the new last four after a test', async () => {
+    await app.tapControl('Test fire');
+
+    expect(await screen.findByLabelText('Token, ••••5678')).toBeVisible();
+  });
+
+  test('is updated by a press while it is revealed', async () => {
+    await app.tapControl(/^Token/);
+
+    await app.pressButton();
+
+    expect(await screen.findByText('next-token-5678')).toBeVisible();
+  });
+});
+
+test('a custom header shows its name and no part of its value', async () => {
+  app = new ScreenFixture();
+  await app.seedBoundButton({ headersRef: 'van.headers' });
+  await app.relay.setSecret('van.headers', '{"X-Gateway-Secret":"gateway-secret-4321"}');
+
+  await app.openApp('/buttons/van');
+
+  expect(screen.getByLabelText('X-Gateway-Secret, ••••')).toBeVisible();
+});
+
 test('a token of 11 characters shows no last four', async () => {
   await openBoundButton({ token: token.slice(1) });
 

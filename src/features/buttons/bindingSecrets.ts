@@ -1,4 +1,4 @@
-import type { Binding } from '../../../modules/relay';
+import type { Binding, ButtonConfiguration } from '../../../modules/relay';
 import type { Keychain } from '../../services/Services';
 import type { SetupCode } from '../../setup-code';
 
@@ -19,6 +19,16 @@ export async function readBindingSecrets(
   if (url === null || signingKey === null || headersJson === null) return null;
   if (tokenRef !== null && token === null) return null;
   return { url, token, signingKey, headers: JSON.parse(headersJson) as Record<string, string> };
+}
+
+/** Resolves to the signing keys that are stored for `buttons`. */
+export async function readSigningKeys(
+  keychain: Keychain,
+  buttons: ButtonConfiguration[],
+): Promise<string[]> {
+  const references = buttons.flatMap(({ binding }) => binding?.signingKeyRef ?? []);
+  const keys = await Promise.all(references.map((reference) => keychain.getSecret(reference)));
+  return keys.filter((key) => key !== null);
 }
 
 /** `keyPrefix` must be new, so that a binding's current secrets survive a failed rebind. */

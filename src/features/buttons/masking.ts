@@ -1,4 +1,4 @@
-const mask = '••••';
+export const mask = '••••';
 const minLengthForSuffix = 12;
 
 /** Shows the last four characters, unless they would be a large part of `secret`. */

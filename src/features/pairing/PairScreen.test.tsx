@@ -67,7 +67,7 @@ describe('while scanning', () => {
     expect(screen.getByText(expectedText)).toBeVisible();
   });
 
-  test('switching Bluetooth off says so', async () => {
+  test('switching Bluetooth off shows "Bluetooth is off"', async () => {
     await act(() => app.relay.setBluetoothState('poweredOff'));
 
     expect(screen.getByText('Bluetooth is off')).toBeVisible();
@@ -166,7 +166,7 @@ describe('when a paired button cannot be saved', () => {
     await app.holdButtonForPairing();
   });
 
-  test('the screen says so', () => {
+  test('the screen shows the save failure', () => {
     expect(screen.getByText("Couldn't save the button")).toBeVisible();
   });
 

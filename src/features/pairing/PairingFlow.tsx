@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { ButtonConfiguration } from '../../../modules/relay';
 import { useServices } from '../../services/ServicesContext';
+import type { SetupCode } from '../../setup-code';
 import { useButton } from '../../store/selectors';
 import { ActionButton } from '../../ui/ActionButton';
 import { statusIcons } from '../../ui/Icon';
@@ -14,14 +15,16 @@ import { failureMessages } from './pairingMessages';
 import { usePairing } from './usePairing';
 
 interface PairingFlowProps {
+  /** The scanned code that the button is paired for. */
+  setupCode?: SetupCode;
   /** Returns where the user can go once the paired `button` has its name. */
   getSubmitActions: (button: ButtonConfiguration) => SubmitActions;
 }
 
 /** Pairs one button and asks for its name. */
-export function PairingFlow({ getSubmitActions }: PairingFlowProps): ReactNode {
+export function PairingFlow({ setupCode, getSubmitActions }: PairingFlowProps): ReactNode {
   const { system } = useServices();
-  const { progress, retryPairing } = usePairing();
+  const { progress, retryPairing } = usePairing(setupCode);
   const button = useButton(progress.step === 'paired' ? progress.buttonId : undefined);
 
   switch (progress.step) {

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { DeviceState, PairingState } from '../../../modules/relay';
 import { useServices } from '../../services/ServicesContext';
+import type { SetupCode } from '../../setup-code';
 import { useAppStore } from '../../store/AppStoreProvider';
 import { savePairedButton } from './actions';
 
@@ -11,7 +12,10 @@ export type PairingProgress =
   PairingState | { step: 'saveFailed'; error: unknown; pairedState: PairedState };
 
 /** Scans for a button for as long as the caller is mounted, and saves the one that pairs. */
-export function usePairing(): { progress: PairingProgress; retryPairing: () => void } {
+export function usePairing(setupCode?: SetupCode): {
+  progress: PairingProgress;
+  retryPairing: () => void;
+} {
   const { relay, system } = useServices();
   const appStore = useAppStore();
   const [progress, setProgress] = useState<PairingProgress>({ step: 'idle' });
@@ -31,7 +35,7 @@ export function usePairing(): { progress: PairingProgress; retryPairing: () => v
 
   // The engine drops the presses of an unsaved button, so it is saved before it is named.
   function saveButton(pairedState: PairedState): void {
-    savePairedButton(appStore, pairedState.buttonId, pairedState.serial).then(
+    savePairedButton(appStore, pairedState, setupCode).then(
       () => updateProgress(pairedState),
       (error: unknown) => updateProgress({ step: 'saveFailed', error, pairedState }),
     );

@@ -1,55 +1,58 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useButtons } from '../../store/selectors';
 import { ActionButton, ActionStack } from '../../ui/ActionButton';
 import { statusIcons } from '../../ui/Icon';
+import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { AnnouncedStatusHeader } from '../../ui/StatusHeader';
-import { openFromHome } from '../../ui/navigation';
+import { openFromHome, returnToHome } from '../../ui/navigation';
 import { TextRow } from '../../ui/rows';
+import { SerialMismatchBanner } from './SerialMismatchBanner';
+import type { RejectionCause } from './buttonVerification';
+import { getRejectionMessage } from './rejectionMessages';
+import type { Scan } from './scanState';
 import type { ScanVerification } from './scanVerification';
-import { useChooseButton } from './useChooseButton';
+import { openPairSheet, useChooseButton } from './useChooseButton';
 
-type RejectedReview = Extract<ScanVerification, { outcome: 'rejected' }>;
+type CodeRejectionProps = Extract<ScanVerification, { outcome: 'rejected' }> & { scan: Scan };
 
-function describeCause({ rejection, button }: RejectedReview): string {
-  const buttonName = button?.name ?? 'Your button';
-  switch (rejection.reason) {
-    case 'malformed':
-      return "This isn't a complete Button Relay setup code.";
-    case 'unsupported_version':
-      return 'This setup code needs a newer version of Button Relay.';
-    case 'invalid_url':
-      return "The code's server address isn't a valid, secure (https) one.";
-    case 'issued_in_future':
-      return "The code is dated in the future, so check this iPhone's date and time.";
-    case 'provider_mismatch':
-      return `${buttonName} is set up with another provider, so unbind its endpoint first if you mean to switch.`;
-    case 'stale_version':
-      return `${buttonName} already has this code or a newer one.`;
-    case 'invalid_signature':
-      return button?.binding
-        ? `The code wasn't signed by the provider that set up ${buttonName}.`
-        : "The code was changed after it was made, or it updates a code that this button doesn't have.";
-    case 'missing_signing_key':
-      return `${buttonName} has lost its setup code, so unbind its endpoint before you scan.`;
-  }
+interface Action {
+  label: string;
+  onPress: () => void;
 }
 
-export function CodeRejection(review: RejectedReview): ReactNode {
-  const { rejection, setupCode, button } = review;
+const closeAction = { label: 'Close', onPress: returnToHome };
+const scanAnotherAction = { label: 'Scan another code', onPress: () => router.back() };
+
+/** The first action is the primary one. It returns to the scanner only if that can help. */
+function listNextActions(cause: RejectionCause, isPasted: boolean): Action[] {
+  if (cause === 'all_buttons_bound') {
+    return [{ label: 'Pair a new button', onPress: openPairSheet }, scanAnotherAction];
+  }
+  if (cause === 'already_applied') return [closeAction];
+  if (cause === 'invalid_signature' && !isPasted) return [closeAction, scanAnotherAction];
+  return [{ label: isPasted ? 'Try again' : 'Scan again', onPress: router.back }];
+}
+
+export function CodeRejection({ scan, ...rejectedScan }: CodeRejectionProps): ReactNode {
+  const { cause, detail, setupCode, button } = rejectedScan;
+  const { isPasted } = scan;
+  const buttons = useButtons();
   const chooseButton = useChooseButton();
   return (
-    <>
+    <Screen>
       <AnnouncedStatusHeader
-        icon={statusIcons.failure}
-        title={
-          rejection.reason === 'unsupported_version' ? 'Update the app' : 'Setup code not accepted'
-        }
-        message={describeCause(review)}
+        icon={cause === 'already_applied' ? statusIcons.information : statusIcons.failure}
+        title={cause === 'unsupported_version' ? 'Update the app' : 'Setup code not accepted'}
+        message={getRejectionMessage(rejectedScan, { isPasted, buttons })}
       />
+      {setupCode && <SerialMismatchBanner setupCode={setupCode} buttonId={scan.buttonId} />}
       <ActionStack>
-        <ActionButton label="Scan again" isPrimary onPress={router.back} />
-        {setupCode?.targetSerial === null && (
+        {listNextActions(cause, isPasted).map((action, index) => (
+          <ActionButton key={action.label} {...action} isPrimary={index === 0} />
+        ))}
+        {button && setupCode?.targetSerial === null && (
           <ActionButton label="Use another button" onPress={chooseButton} />
         )}
         {button?.binding && (
@@ -60,8 +63,8 @@ export function CodeRejection(review: RejectedReview): ReactNode {
         )}
       </ActionStack>
       <Section title="For your provider" footer="Nothing was changed on this iPhone.">
-        <TextRow text={`${rejection.reason}: ${rejection.detail}`} isCode />
+        <TextRow text={detail} isCode />
       </Section>
-    </>
+    </Screen>
   );
 }

@@ -15,11 +15,10 @@ beforeEach(async () => {
 });
 
 test('the sheet shows the host, the enabled events and the target button', async () => {
-  await app.openScannedCode(createSetupCodeText({ ev: ['double'] }));
+  await app.openScannedCode(createSetupCodeText({ ev: ['hold', 'double'] }));
 
   expect(screen.getByText('hooks.fleet.example')).toBeVisible();
-  expect(screen.getByLabelText('Single press, Off')).toBeVisible();
-  expect(screen.getByLabelText('Double press, On')).toBeVisible();
+  expect(screen.getByLabelText('Presses, Double, Hold')).toBeVisible();
   expect(screen.getByLabelText('Button, Van')).toBeVisible();
 });
 
@@ -43,20 +42,29 @@ test.each([
   [{ accept_redirect: true }, /redirect from the server counts as delivered/],
   [{ token_header_name: 'X-Api-Key' }, /in the X-Api-Key header/],
   [{ headers: { 'X-Fleet': '7' } }, /Extra headers are sent: X-Fleet/],
-])('the sheet mentions %j', async (fields, expectedText) => {
+  [{ accept_redirect: 'done.example' }, /redirect to done.example counts as delivered/],
+  [{ retry_until_expiry: true }, /retried until it expires/],
+  [{ preconnect_path: '/healthz' }, /contacted as soon as the button goes down/],
+  [{ send_test_on_confirm: true }, /A test is sent when you confirm/],
+])('the Options row expands to a sentence for %j', async (fields, expectedText) => {
   await app.openScannedCode(createSetupCodeText(fields));
+  expect(screen.queryByText(expectedText)).toBeNull();
+
+  await app.tapControl('Options, 1');
 
   expect(screen.getByText(expectedText)).toBeVisible();
 });
 
 test.each([
-  ['malformed', 'WIFI:S:Depot;;', /isn't a complete Button Relay setup code/],
+  ['of a Wi-Fi code', 'WIFI:S:Depot;;', /^This QR code isn't a setup code/],
+  ['of a web link', 'https://fleet.example/help', /^This QR code isn't a setup code/],
+  ['malformed', createSetupCodeText({ url: undefined }), /incomplete or has an error/],
   ['invalid_url', createSetupCodeText({ url: 'http://fleet.example' }), /isn't a valid, secure/],
   ['issued_in_future', createSetupCodeText({ iat: 9_999_999_999 }), /dated in the future/],
   [
     'invalid_signature',
     tamperWithSetupCode(createSetupCodeText(), { ver: 2 }),
-    /changed after it was made/,
+    /or it was altered/,
   ],
 ])('the rejection %s shows its cause, and no Confirm', async (_reason, text, expectedCause) => {
   await app.openScannedCode(text);
@@ -92,6 +100,70 @@ test('a code without a token is saved without a token reference', async () => {
   await app.tapControl('Confirm');
 
   expect(await app.listSavedButtons()).toMatchObject([{ binding: { tokenRef: null } }]);
+});
+
+test('Confirm puts the custom headers in the keychain only', async () => {
+  await app.openScannedCode(createSetupCodeText({ headers: { 'X-Gateway': 'gateway-secret' } }));
+
+  await app.tapControl('Confirm');
+
+  const { configuration, secrets } = await app.readSavedState();
+  expect(secrets[configuration.buttons[0].binding.headersRef]).toBe(
+    '{"X-Gateway":"gateway-secret"}',
+  );
+  expect(JSON.stringify(app.channel.listCalls('setConfiguration'))).not.toContain('gateway-secret');
+});
+
+test('Confirm stores the delivery options in the binding', async () => {
+  await app.openScannedCode(
+    createSetupCodeText({
+      retry_until_expiry: true,
+      preconnect_path: '/healthz',
+      accept_redirect: 'done.example',
+    }),
+  );
+
+  await app.tapControl('Confirm');
+
+  expect(await app.listSavedButtons()).toMatchObject([
+    {
+      binding: {
+        retryUntilExpiry: true,
+        preconnectPath: '/healthz',
+        acceptRedirect: 'done.example',
+      },
+    },
+  ]);
+});
+
+test.each([
+  [true, 1],
+  [false, 0],
+  [undefined, 0],
+])('with send_test_on_confirm %j, Confirm sends %i tests', async (value, expectedCount) => {
+  await app.openScannedCode(createSetupCodeText({ send_test_on_confirm: value }));
+
+  await app.tapControl('Confirm');
+
+  expect(app.channel.listCalls('sendTestEvent')).toHaveLength(expectedCount);
+});
+
+describe('a code that replaced the key, for an unbound button', () => {
+  beforeEach(() => app.openScannedCode(createSetupCodeText({ ver: 2, k: 'next-key' }, k)));
+
+  test('suggests asking for a new code', () => {
+    expect(
+      screen.getByText(/^This code updates an earlier one.*Ask your provider for a new code/),
+    ).toBeVisible();
+  });
+
+  test('offers Close in place of "Scan again"', async () => {
+    expect(screen.queryByRole('button', { name: 'Scan again' })).toBeNull();
+
+    await app.tapControl('Close');
+
+    expect(screen).toHavePathname('/');
+  });
 });
 
 describe('with a valid code', () => {
@@ -132,7 +204,7 @@ describe('with a valid code', () => {
     expect(app.phone.dialogs.showAlert).not.toHaveBeenCalled();
   });
 
-  test('a failed save changes nothing and says so', async () => {
+  test('a failed save shows the save-failure alert and changes nothing', async () => {
     app.channel.failMethod('setConfiguration');
 
     await app.tapControl('Confirm');

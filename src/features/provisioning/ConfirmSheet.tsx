@@ -16,9 +16,7 @@ export function ConfirmSheet(): ReactNode {
   return (
     <SurfaceContext value="sheet">
       {scan ? (
-        <Screen>
-          <Confirmation scan={scan} />
-        </Screen>
+        <Confirmation scan={scan} />
       ) : (
         <MissingItemScreen title="Nothing to confirm" message="Scan a setup code first." />
       )}
@@ -27,20 +25,23 @@ export function ConfirmSheet(): ReactNode {
 }
 
 function Confirmation({ scan }: { scan: Scan }): ReactNode {
-  const { review, hasReviewFailed, retryReview, isSaving, confirmBinding } = useConfirmation(scan);
-  if (hasReviewFailed) {
+  const { verification, hasVerificationFailed, retryVerification, isSaving, confirmBinding } =
+    useConfirmation(scan);
+  if (hasVerificationFailed) {
     return (
-      <>
+      <Screen>
         <AnnouncedStatusHeader
           icon={statusIcons.warning}
           title="Couldn't check the setup code"
           message="This iPhone's keychain couldn't be read. Nothing was changed."
         />
-        <ActionButton label="Try again" isPrimary onPress={retryReview} />
-      </>
+        <ActionButton label="Try again" isPrimary onPress={retryVerification} />
+      </Screen>
     );
   }
-  if (!review) return null;
-  if (review.outcome === 'rejected') return <CodeRejection {...review} />;
-  return <CodeSummary {...review} isSaving={isSaving} onConfirm={confirmBinding} />;
+  if (!verification) return null;
+  if (verification.outcome === 'rejected') return <CodeRejection {...verification} scan={scan} />;
+  return (
+    <CodeSummary {...verification} scan={scan} isSaving={isSaving} onConfirm={confirmBinding} />
+  );
 }

@@ -171,7 +171,18 @@ describe('with the camera allowed', () => {
     expect(screen.getByRole('button', { name: 'Confirm' })).toBeVisible();
   });
 
-  test('a photo with no QR code says so', async () => {
+  test('"Choose photo" prefers an invalid setup code to another QR code', async () => {
+    app.phone.camera.scanPhoto.mockResolvedValue([
+      'https://fleet.example/help',
+      createSetupCodeText({ v: 2 }),
+    ]);
+
+    await app.tapControl('Choose photo');
+
+    expect(screen.getByText('Update the app')).toBeVisible();
+  });
+
+  test('a photo with no QR code shows an alert', async () => {
     app.phone.camera.scanPhoto.mockResolvedValue([]);
 
     await app.tapControl('Choose photo');
@@ -196,7 +207,7 @@ describe('with the camera allowed', () => {
     expect(screen).toHavePathname('/scan');
   });
 
-  test('an empty clipboard says so', async () => {
+  test('an empty clipboard shows an alert', async () => {
     await app.tapControl('Paste code');
 
     expect(app.phone.dialogs.showAlert.mock.lastCall[0].title).toBe('Nothing to paste');

@@ -1,10 +1,21 @@
-import type { Binding } from '../../../modules/relay';
+import type { Binding, ButtonConfiguration } from '../../../modules/relay';
 import type { Services } from '../../services/Services';
-import { matchesSerial } from '../../setup-code';
+import { matchesSerial, type SetupCode } from '../../setup-code';
 import type { AppStore } from '../../store/AppStore';
 import { getButton, updateButton } from '../buttons/actions';
 import { writeBindingSecrets } from '../buttons/bindingSecrets';
-import { verifyForButton } from './scanVerification';
+import { getUniqueButtonName, isDefaultButtonName, listOtherNames } from '../buttons/buttonName';
+import { verifyForButton } from './buttonVerification';
+
+/** In a new binding, `buttonName` replaces a name such as "Button 1", but none that the user chose. */
+export function getNameAfterBinding(
+  { id, name, binding }: ButtonConfiguration,
+  { buttonName }: SetupCode,
+  buttons: ButtonConfiguration[],
+): string {
+  if (buttonName === undefined || binding || !isDefaultButtonName(name)) return name;
+  return getUniqueButtonName(buttonName, listOtherNames(buttons, id));
+}
 
 /** Verifies `text` against the button's binding as it is now, and saves the new binding. */
 export function bindButton(
@@ -14,9 +25,12 @@ export function bindButton(
 ): Promise<void> {
   return appStore.updateConfiguration(async (current) => {
     const button = getButton(current, buttonId);
-    const verdict = await verifyForButton(keychain, text, button);
-    if (!verdict.isAccepted) throw new Error(`The setup code was rejected: ${verdict.detail}`);
-    if (!matchesSerial(verdict.setupCode, button.serial)) {
+    const verification = await verifyForButton(keychain, text, button);
+    if (verification.outcome === 'rejected') {
+      throw new Error(`The setup code was rejected: ${verification.detail}`);
+    }
+    const { setupCode } = verification;
+    if (!matchesSerial(setupCode, button.serial)) {
       throw new Error(`The setup code's bind does not match the serial of buttonId "${buttonId}"`);
     }
 
@@ -26,7 +40,7 @@ export function bindButton(
       buttonName: _buttonName,
       sendTestOnConfirm: _sendTestOnConfirm,
       ...bindingFields
-    } = verdict.setupCode;
+    } = setupCode;
     const now = new Date().toISOString();
     const binding: Binding = {
       ...bindingFields,
@@ -35,8 +49,9 @@ export function bindButton(
       createdAt: button.binding?.createdAt ?? now,
       updatedAt: now,
     };
+    const name = getNameAfterBinding(button, setupCode, current.buttons);
     return {
-      ...updateButton(current, buttonId, { binding }),
+      ...updateButton(current, buttonId, { name, binding }),
       settings: { ...current.settings, firstRunDone: true },
     };
   });

@@ -74,16 +74,29 @@ describe('a bound button', () => {
   test.each([
     [{ ver: 2, pid: 'other.example' }, /^Van is set up with another provider, so unbind/],
     [{ ver: 1 }, /^Van already has this code or a newer one/],
-    [{ ver: 2, k: 'other-key' }, /wasn't signed by the provider that set up Van/],
-  ])('rejects a code with %j', async (fields, expectedCause) => {
-    await app.openScannedCode(createSetupCodeText(fields));
+    [{ ver: 0, tok: 'earlier-token' }, /^Van already has this code or a newer one/],
+    [{ ver: 1, tok: 'other-token' }, /^This code isn't an update for Van/],
+    [{ ver: 0, k: 'other-key' }, /^This code isn't an update for Van/],
+    [{ ver: 2, k: 'other-key' }, /^This code isn't an update for Van/],
+  ])('rejects a rescanned code with %j', async (fields, expectedCause) => {
+    await app.openScannedCode(createSetupCodeText(fields), '/scan?buttonId=van');
 
     expect(screen.getByText('Setup code not accepted')).toBeVisible();
     expect(screen.getByText(expectedCause)).toBeVisible();
   });
 
+  test('recognizes its current code although that code replaced the key', async () => {
+    await app.openScannedCode(rotatedCodeText);
+    await app.tapControl('Confirm');
+    await app.tapControl('Rescan QR');
+
+    await app.showCodeToCamera(rotatedCodeText);
+
+    expect(screen.getByText(/^Van already has this code/)).toBeVisible();
+  });
+
   test('can be opened from a rejection, to unbind it', async () => {
-    await app.openScannedCode(createSetupCodeText({ pid: 'other.example' }));
+    await app.openScannedCode(createSetupCodeText({ pid: 'other.example' }), '/scan?buttonId=van');
 
     await app.tapControl('Open Van');
 

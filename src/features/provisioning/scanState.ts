@@ -2,7 +2,8 @@ import { atom } from 'jotai';
 
 export interface Scan {
   text: string;
-  /** The button that the user chose, or that Scan QR was opened for. */
+  isPasted: boolean;
+  /** The button that the user chose or paired, or that Scan QR was opened for. */
   buttonId: string | undefined;
 }
 

@@ -3,71 +3,79 @@ import type { Keychain } from '../../services/Services';
 import {
   matchesSerial,
   parseSetupCode,
+  resemblesSetupCode,
   verifySetupCode,
-  type Rejection,
   type SetupCode,
-  type VerificationResult,
 } from '../../setup-code';
+import {
+  createRejectedScan,
+  verifyForButton,
+  type AcceptedScan,
+  type RejectedScan,
+} from './buttonVerification';
 import type { Scan } from './scanState';
 
 /** What the confirmation sheet shows for a scanned text. */
 export type ScanVerification =
-  | { outcome: 'accepted'; setupCode: SetupCode; button: ButtonConfiguration }
+  | AcceptedScan
   | { outcome: 'needsButton'; setupCode: SetupCode; button?: undefined }
-  | {
-      outcome: 'rejected';
-      rejection: ReviewRejection;
-      setupCode?: SetupCode;
-      button?: ButtonConfiguration;
-    };
+  | (RejectedScan & { setupCode?: SetupCode });
 
-export type ReviewRejection = Rejection | typeof missingKeyRejection;
-
-const missingKeyRejection = {
-  isAccepted: false,
-  reason: 'missing_signing_key',
-  detail: "the binding's signing key is not in the keychain",
-} as const;
-
-export async function verifyForButton(
-  keychain: Keychain,
-  text: string,
-  { binding }: ButtonConfiguration,
-): Promise<VerificationResult | ReviewRejection> {
-  if (!binding) return verifySetupCode(text, new Date(), null);
-  const signingKey = await keychain.getSecret(binding.signingKeyRef);
-  if (signingKey === null) return missingKeyRejection;
-  return verifySetupCode(text, new Date(), { ...binding, signingKey });
-}
-
-/** Picks the target button and verifies the code for it. Rejects if the keychain is unreadable. */
+/** Selects the target button and verifies the code for it. Rejects if the keychain is unreadable. */
 export async function verifyScan(
   keychain: Keychain,
   { text, buttonId }: Scan,
   buttons: ButtonConfiguration[],
 ): Promise<ScanVerification> {
-  const parsed = parseSetupCode(text, new Date());
-  if (!parsed.isAccepted) return { outcome: 'rejected', rejection: parsed };
-  const { setupCode } = parsed;
+  const result = parseSetupCode(text, new Date());
+  if (!result.isAccepted) {
+    const rejectedScan = createRejectedScan(result);
+    return resemblesSetupCode(text) ? rejectedScan : { ...rejectedScan, cause: 'not_a_setup_code' };
+  }
+  const { setupCode } = result;
 
   const candidates = buttons.filter(({ serial }) => matchesSerial(setupCode, serial));
-  const button =
-    candidates.length === 1 ? candidates[0] : candidates.find(({ id }) => id === buttonId);
-  if (button) {
-    const verdict = await verifyForButton(keychain, text, button);
-    if (verdict.isAccepted) return { outcome: 'accepted', setupCode, button };
-    return { outcome: 'rejected', rejection: verdict, setupCode, button };
+  const button = candidates.find(({ id }) => setupCode.targetSerial !== null || id === buttonId);
+  const verification = button
+    ? await verifyForButton(keychain, text, button)
+    : await verifyForCandidates(keychain, { text, setupCode }, candidates);
+  return { ...verification, setupCode };
+}
+
+/** Prefers the bound button that the code updates, then the only unbound button. */
+async function verifyForCandidates(
+  keychain: Keychain,
+  { text, setupCode }: { text: string; setupCode: SetupCode },
+  candidates: ButtonConfiguration[],
+): Promise<ScanVerification> {
+  const matches: ScanVerification[] = [];
+  const mismatches: RejectedScan[] = [];
+  for (const button of candidates.filter(({ binding }) => binding)) {
+    const verification = await verifyForButton(keychain, text, button);
+    if (verification.outcome === 'accepted' || verification.cause === 'already_applied') {
+      matches.push(verification);
+    } else {
+      mismatches.push(verification);
+    }
   }
+  if (matches.length > 1) return { outcome: 'needsButton', setupCode };
+  if (matches[0]) return matches[0];
 
   // Nobody should choose or pair a button for a code that every button would reject.
-  const newBindingVerdict = verifySetupCode(text, new Date(), null);
-  if (newBindingVerdict.isAccepted) return { outcome: 'needsButton', setupCode };
-  let rejection: ReviewRejection = newBindingVerdict;
-  for (const candidate of candidates) {
-    if (candidate.binding?.providerId !== setupCode.providerId) continue;
-    const verdict = await verifyForButton(keychain, text, candidate);
-    if (verdict.isAccepted) return { outcome: 'needsButton', setupCode };
-    rejection = verdict;
+  const newBindingResult = verifySetupCode(text, new Date(), null);
+  if (!newBindingResult.isAccepted) return createRejectedScan(newBindingResult);
+
+  const unboundButtons = candidates.filter(({ binding }) => !binding);
+  if (candidates.length === 0 || unboundButtons.length > 1) {
+    return { outcome: 'needsButton', setupCode };
   }
-  return { outcome: 'rejected', rejection };
+  if (unboundButtons[0]) return { outcome: 'accepted', setupCode, button: unboundButtons[0] };
+
+  return (
+    mismatches.find(({ cause }) => cause === 'missing_signing_key') ?? {
+      outcome: 'rejected',
+      cause: 'all_buttons_bound',
+      detail: [...new Set(mismatches.map(({ detail }) => detail))].join('\n'),
+    }
+  );
 }

@@ -13,9 +13,9 @@ import { verifyScan, type ScanVerification } from './scanVerification';
 
 interface Confirmation {
   /** Undefined while the keychain is being read. */
-  review: ScanVerification | undefined;
-  hasReviewFailed: boolean;
-  retryReview: () => void;
+  verification: ScanVerification | undefined;
+  hasVerificationFailed: boolean;
+  retryVerification: () => void;
   isSaving: boolean;
   confirmBinding: () => void;
 }
@@ -27,39 +27,43 @@ export function useConfirmation(scan: Scan): Confirmation {
   const { firstRunDone } = useSettings();
   const setConfirmedSetup = useSetAtom(confirmedSetupAtom);
 
-  const currentReview = useAsyncValue(
+  const currentVerification = useAsyncValue(
     useCallback(() => verifyScan(keychain, scan, buttons), [keychain, scan, buttons]),
   );
-  // Saving makes the code stale for its own binding, so the sheet keeps the review it confirmed.
-  const [confirmedReview, setConfirmedReview] = useState<ScanVerification>();
-  const review = confirmedReview ?? currentReview.value;
+  // Saving makes the code stale for its own binding, so the sheet keeps the confirmed result.
+  const [confirmedVerification, setConfirmedVerification] = useState<ScanVerification>();
+  const verification = confirmedVerification ?? currentVerification.value;
 
-  const outcome = review?.outcome;
+  const outcome = verification?.outcome;
   useEffect(() => {
     if (outcome) system.playHaptic(outcome === 'rejected' ? 'error' : 'success');
   }, [system, outcome]);
 
   const [confirmBinding] = useAction(saveFailureTitle, async () => {
-    if (review?.outcome !== 'accepted') return;
-    const buttonId = review.button.id;
-    setConfirmedReview(review);
+    if (verification?.outcome !== 'accepted') return;
+    const buttonId = verification.button.id;
+    setConfirmedVerification(verification);
     try {
       await bindButton(appStore, { keychain, system }, { text: scan.text, buttonId });
     } catch (error) {
-      setConfirmedReview(undefined);
-      currentReview.reloadValue();
+      setConfirmedVerification(undefined);
+      currentVerification.reloadValue();
       throw error;
     }
-    setConfirmedSetup({ buttonId, isFirstSetup: !firstRunDone, shouldSendTest: false });
+    setConfirmedSetup({
+      buttonId,
+      isFirstSetup: !firstRunDone,
+      shouldSendTest: verification.setupCode.sendTestOnConfirm === true,
+    });
     openFromHome(`/buttons/${buttonId}`);
     if (!firstRunDone) void notifications.requestPermission();
   });
 
   return {
-    review,
-    hasReviewFailed: !review && currentReview.status === 'failed',
-    retryReview: currentReview.reloadValue,
-    isSaving: confirmedReview !== undefined,
+    verification,
+    hasVerificationFailed: !verification && currentVerification.status === 'failed',
+    retryVerification: currentVerification.reloadValue,
+    isSaving: confirmedVerification !== undefined,
     confirmBinding,
   };
 }

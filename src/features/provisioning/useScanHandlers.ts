@@ -2,12 +2,24 @@ import { router, useFocusEffect } from 'expo-router';
 import { useSetAtom } from 'jotai';
 import { useCallback, useEffect, useRef } from 'react';
 import { useServices } from '../../services/ServicesContext';
-import { parseSetupCode } from '../../setup-code';
+import {
+  extractSetupCode,
+  parseSetupCode,
+  resemblesSetupCode,
+  type ExtractionFailure,
+} from '../../setup-code';
+import { useButtons } from '../../store/selectors';
 import { useAction } from '../../ui/useAction';
+import { readSigningKeys } from '../buttons/bindingSecrets';
 import { scanAtom } from './scanState';
 
 /** The camera usually still sees a code when its sheet closes, which must not reopen it at once. */
 const rescanDelayMs = 2000;
+
+const pasteFailureAlerts: Record<ExtractionFailure, { title: string; message: string }> = {
+  tooLong: { title: 'The copied text is too long', message: 'Copy only the setup code.' },
+  severalCodes: { title: 'Several setup codes in this text', message: 'Copy only your own code.' },
+};
 
 interface ScanHandlers {
   handleCameraCode: (text: string) => void;
@@ -19,7 +31,8 @@ interface ScanHandlers {
 
 /** Opens one confirmation sheet for a code from the camera, a photo or the clipboard. */
 export function useScanHandlers(buttonId: string | undefined): ScanHandlers {
-  const { camera, dialogs, system } = useServices();
+  const { camera, dialogs, keychain, system } = useServices();
+  const buttons = useButtons();
   const setScan = useSetAtom(scanAtom);
   const scanner = useRef({ isAccepting: false, lastText: '', focusedAt: 0 });
 
@@ -35,11 +48,11 @@ export function useScanHandlers(buttonId: string | undefined): ScanHandlers {
   );
   useEffect(() => () => setScan(null), [setScan]);
 
-  function openSheet(text: string): void {
+  function openSheet(text: string, { isPasted = false } = {}): void {
     if (!scanner.current.isAccepting) return;
     scanner.current.isAccepting = false;
     scanner.current.lastText = text;
-    setScan({ text, buttonId });
+    setScan({ text, isPasted, buttonId });
     router.navigate('/confirm');
   }
 
@@ -53,7 +66,7 @@ export function useScanHandlers(buttonId: string | undefined): ScanHandlers {
         message: 'Crop the photo so that it shows only your own code.',
       });
     }
-    const text = setupCodeTexts[0] ?? texts[0];
+    const text = setupCodeTexts[0] ?? texts.find(resemblesSetupCode) ?? texts[0];
     if (text !== undefined) return openSheet(text);
     await dialogs.showAlert({
       title: 'No QR code in this photo',
@@ -62,12 +75,17 @@ export function useScanHandlers(buttonId: string | undefined): ScanHandlers {
   });
 
   const [pasteCode, isPasting] = useAction("Couldn't paste", async () => {
-    const text = await system.readClipboard();
-    if (text.trim() !== '') return openSheet(text);
-    await dialogs.showAlert({
-      title: 'Nothing to paste',
-      message: 'Copy the text of the setup code first, and allow pasting if this iPhone asks.',
-    });
+    const pastedText = await system.readClipboard();
+    if (pastedText.trim() === '') {
+      return dialogs.showAlert({
+        title: 'Nothing to paste',
+        message: 'Copy the text of the setup code first, and allow pasting if this iPhone asks.',
+      });
+    }
+    const storedKeys = await readSigningKeys(keychain, buttons);
+    const { text, rejection } = extractSetupCode(pastedText, storedKeys);
+    if (rejection) return dialogs.showAlert(pasteFailureAlerts[rejection.failure]);
+    openSheet(text, { isPasted: true });
   });
 
   const isImporting = isReadingPhoto || isPasting;
