@@ -1,8 +1,25 @@
-import { verifySetupCode, type SetupCode } from '../../src/setup-code';
+import { randomUUID } from 'node:crypto';
+import { rmSync } from 'node:fs';
+import path from 'node:path';
+import { writeBindingSecrets } from '../../src/features/buttons/bindingSecrets';
+import type { Keychain } from '../../src/services/Services';
+import { verifySetupCode } from '../../src/setup-code';
 import { buttonId, serial } from '../contract/RelayFixture';
+import { readCodeBlocks } from '../docs/markdown';
 import { EngineFixture } from '../engine/EngineFixture';
 import { CommandFixture } from '../support/CommandFixture';
 import { createCertificates, getTrustingCommand } from './certificates';
+import { runProgram } from './programs';
+
+const repositoryRoot = path.resolve(__dirname, '../..');
+
+interface RecipeValues {
+  origin: string;
+  /** The content of `token.txt`. */
+  token?: string;
+  /** Further options, in shell syntax. */
+  options?: string;
+}
 
 /** The real engine, bound by setup codes. */
 export class InteropFixture extends EngineFixture {
@@ -34,22 +51,33 @@ export class InteropFixture extends EngineFixture {
     return this.command.readFile('code.json');
   }
 
+  /** Runs the command under `heading` in webhook.md for `origin`, and returns the code's text. */
+  createRecipeCode(heading: string, { origin, token = '', options = '' }: RecipeValues): string {
+    const [documentedCommand = ''] = readCodeBlocks('webhook.md', 'sh', heading);
+    const script = documentedCommand
+      .replace('npm run', 'npm --prefix "$0" run')
+      .replace(' create', ` create --json code.json ${options}`)
+      .replace(/https:\/\/[^/]+/, origin);
+    this.command.writeFile('token.txt', token);
+    rmSync(this.command.getPath('code.json'), { force: true });
+    runProgram('sh', ['-c', script, repositoryRoot], this.command.directory);
+    return this.command.readFile('code.json');
+  }
+
   /** Pairs the button and binds it as the app does on Confirm. */
-  async bindButton(codeText: string, buttonName = 'Van'): Promise<SetupCode> {
-    const verdict = verifySetupCode(codeText, new Date(), null);
-    if (!verdict.isAccepted) throw new Error(verdict.detail);
-    const { secrets, targetSerial: _targetSerial, ...bindingFields } = verdict.setupCode;
-    const configuration = this.createConfiguration({
-      ...bindingFields,
-      urlRef: 'url',
-      tokenRef: secrets.token === null ? null : 'token',
-    });
+  async bindButton(codeText: string, buttonName = 'Van'): Promise<void> {
+    const verification = verifySetupCode(codeText, new Date(), null);
+    if (!verification.isAccepted) throw new Error(verification.detail);
+    const { secrets, ...bindingFields } = verification.setupCode;
+    const keychain: Keychain = {
+      getSecret: async (key) => (await this.relay.listSecrets())[key] ?? null,
+      setSecret: (key, value) => this.relay.setSecret(key, value),
+    };
+    const secretReferences = await writeBindingSecrets(keychain, randomUUID(), secrets);
+    const configuration = this.createConfiguration({ ...bindingFields, ...secretReferences });
     configuration.buttons[0].name = buttonName;
 
     await this.relay.addButton({ buttonId, serial, batteryVoltage: 3 });
-    await this.relay.setSecret('url', secrets.url);
-    if (secrets.token !== null) await this.relay.setSecret('token', secrets.token);
     await this.relay.setConfiguration(configuration);
-    return verdict.setupCode;
   }
 }

@@ -1,3 +1,5 @@
+import { buttonId } from '../contract/RelayFixture';
+import { waitUntil } from '../support/waitUntil';
 import { InteropFixture } from './InteropFixture';
 import { startNginx } from './startNginx';
 
@@ -75,13 +77,34 @@ describe('with a trusted certificate', () => {
     expect(await readAccessLog()).toEqual(['POST /redirect 302']);
   });
 
-  test('the Apps Script preset counts a redirect as delivered, without following it', async () => {
-    await bindToPath('/redirect', ['--preset', 'apps-script']);
+  test('a redirect to the accepted host delivers the event and is not followed', async () => {
+    await bindToPath('/redirect', ['--accept-redirect-host', '127.0.0.1']);
 
     const event = await fixture.pressAndWaitForResult();
 
     expect(event).toMatchObject({ status: 'delivered', httpStatus: 302 });
     expect(await readAccessLog()).toEqual(['POST /redirect 302']);
+  });
+
+  test('a redirect to another host fails the event with the Apps Script preset', async () => {
+    await bindToPath('/redirect', ['--preset', 'apps-script']);
+
+    const event = await fixture.pressAndWaitForResult();
+
+    expect(event).toMatchObject({ status: 'failed', httpStatus: 302, redirectHost: '127.0.0.1' });
+  });
+
+  test('the Cloudflare Access command sends the service token', async () => {
+    await fixture.bindButton(
+      fixture.createRecipeCode('Cloudflare Access', { origin: nginx.origin }),
+    );
+
+    await fixture.pressAndWaitForResult();
+
+    expect(fixture.endpoint.requests[0].headers).toMatchObject({
+      'cf-access-client-id': 'CLIENT_ID',
+      'cf-access-client-secret': 'CLIENT_SECRET',
+    });
   });
 
   test('Basic authentication works through token_header_name', async () => {
@@ -100,5 +123,23 @@ describe('with a trusted certificate', () => {
 
     expect(event).toMatchObject({ status: 'failed', httpStatus: 401 });
     expect(await readAccessLog()).toEqual(['POST /basic 401']);
+  });
+});
+
+describe('with the Home Assistant command', () => {
+  beforeEach(async () => {
+    await setUpNginx('trusted');
+    await fixture.bindButton(fixture.createRecipeCode('Home Assistant', { origin: nginx.origin }));
+  });
+
+  test('the HEAD request before a press is not for the webhook id', async () => {
+    await fixture.relay.simulateButtonDown(buttonId);
+    await waitUntil(() => fixture.command.readFile('access.log'));
+    await fixture.pressAndWaitForResult();
+
+    expect(await readAccessLog()).toEqual([
+      'HEAD /api/webhook/preconnect 200',
+      'POST /api/webhook/WEBHOOK_ID 200',
+    ]);
   });
 });

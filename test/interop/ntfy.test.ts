@@ -1,4 +1,3 @@
-import { readCodeBlocks } from '../docs/markdown';
 import { findFreePort } from '../support/findFreePort';
 import { InteropFixture } from './InteropFixture';
 import { startServer } from './programs';
@@ -11,9 +10,6 @@ const authenticationArguments = [
   ...['--auth-users', `van:${passwordHash}:user`, '--auth-access', 'van:TOPIC:write-only'],
   ...['--auth-tokens', `van:${accessToken}`],
 ];
-const [, recipePathAndQuery] = /'https:\/\/ntfy\.sh(.+?)'/.exec(
-  readCodeBlocks('webhook.md', 'sh').join(),
-);
 
 const fixture = new InteropFixture();
 let ntfy;
@@ -39,8 +35,8 @@ async function setUpNtfy(extraArguments = []) {
 afterEach(() => fixture.tearDown());
 afterEach(() => ntfy.stopServer());
 
-function createRecipeCode(extraArguments) {
-  return fixture.createCode(ntfy.origin + recipePathAndQuery, extraArguments);
+function createRecipeCode(options) {
+  return fixture.createRecipeCode('ntfy', { origin: ntfy.origin, options });
 }
 
 async function listMessages() {
@@ -64,7 +60,7 @@ describe('without authentication', () => {
   );
 
   test('an extra header sets the priority', async () => {
-    await fixture.bindButton(createRecipeCode(['--header', 'X-Priority: 5']));
+    await fixture.bindButton(createRecipeCode("--header 'X-Priority: 5'"));
 
     await fixture.pressAndWaitForResult();
 
@@ -76,7 +72,7 @@ describe('with authentication', () => {
   beforeEach(() => setUpNtfy(authenticationArguments));
 
   test('the access token publishes a message', async () => {
-    await fixture.bindButton(createRecipeCode(['--token', accessToken]));
+    await fixture.bindButton(createRecipeCode(`--token ${accessToken}`));
 
     await fixture.pressAndWaitForResult();
 
@@ -84,10 +80,10 @@ describe('with authentication', () => {
   });
 
   test.each([
-    ['a wrong token', 401, ['--token', 'other']],
-    ['no token', 403, []],
-  ])('%s fails the event with %i', async (_, httpStatus, extraArguments) => {
-    await fixture.bindButton(createRecipeCode(extraArguments));
+    ['a wrong token', 401, '--token other'],
+    ['no token', 403, ''],
+  ])('%s fails the event with %i', async (_, httpStatus, options) => {
+    await fixture.bindButton(createRecipeCode(options));
 
     const event = await fixture.pressAndWaitForResult();
 

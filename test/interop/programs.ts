@@ -17,11 +17,18 @@ export interface ServerProcess {
   stopServer: () => Promise<void>;
 }
 
-/** Resolves once `program` accepts connections on `port`, and rejects if it exits first. */
+interface ServerOptions {
+  directory: string;
+  port: number;
+  /** The output to wait for, if the server listens before it can handle requests. */
+  readyOutput?: string;
+}
+
+/** Resolves once `program` is ready on `port`, and rejects if it exits first. */
 export async function startServer(
   program: string,
   programArguments: string[],
-  { directory, port }: { directory: string; port: number },
+  { directory, port, readyOutput = '' }: ServerOptions,
 ): Promise<ServerProcess> {
   const child = spawn(program, programArguments, { cwd: directory });
   await once(child, 'spawn');
@@ -36,7 +43,7 @@ export async function startServer(
   try {
     await waitUntil(() => {
       if (child.exitCode !== null) throw new Error(`${program} exited: ${output}`);
-      return isListening(port);
+      return output.includes(readyOutput) && isListening(port);
     });
   } catch (error) {
     await stopServer();

@@ -36,7 +36,7 @@ export async function startNginx(options: NginxOptions): Promise<ServerProcess> 
         ssl_certificate ${certificateName}.crt;
         ssl_certificate_key ${certificateName}.key;
 
-        location /hook { proxy_pass http://${upstreamHost}; }
+        location / { proxy_pass http://${upstreamHost}; }
         location /redirect { return 302 /hook; }
         location /limited {
           limit_req zone=presses;
