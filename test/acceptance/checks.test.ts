@@ -149,10 +149,12 @@ test('10. status 401 fails the event after 1 attempt', async () => {
   expect(engine.endpoint.requests).toHaveLength(1);
 });
 
-test('11. a press after eviction is delivered with no JavaScript running', async () => {
+test('11. a press after eviction is delivered in the background, with no JavaScript', async () => {
   await app.setUpButton();
   await screen.unmount();
-  await engine.relaunchEngine();
+  await engine.relaunchEngine({ manualClock: true });
+  await engine.relay.setForeground(false);
+  await engine.relay.advanceClock(3600);
 
   await engine.relay.simulatePress({ buttonId: van.buttonId, type: 'single' });
 

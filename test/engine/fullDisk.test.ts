@@ -1,3 +1,5 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
 import { mkdirSync, rmSync, statfsSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { getStorageErrorCode } from '../../modules/relay';
@@ -7,70 +9,108 @@ import { EngineFixture } from './EngineFixture';
 const engine = new EngineFixture();
 const describeOnLinux = process.platform === 'linux' ? describe : describe.skip;
 
-/** Relaunches with the engine's directory on a 1 MB tmpfs, and returns that directory's path. */
-async function relaunchOnSmallDisk() {
-  const engineDirectory = path.dirname(engine.databasePath);
-  mkdirSync(engineDirectory, { recursive: true });
-  await engine.relaunchEngine({
+/** Keeps the mount namespace, in which the engine's directory is a 3 MB tmpfs, across launches. */
+let mountProcess: ChildProcess;
+
+function getMountedPath(fileName: string) {
+  return `/proc/${mountProcess.pid}/root${path.dirname(engine.databasePath)}/${fileName}`;
+}
+
+function relaunchOnSmallDisk() {
+  return engine.relaunchEngine({
     manualClock: true,
     wrapperCommand: [
-      ...['unshare', '--map-root-user', '--mount', 'sh', '-ec'],
-      'mount -t tmpfs -o size=1m tmpfs "$0"; exec "$@"',
-      engineDirectory,
+      ...['nsenter', '--target', String(mountProcess.pid)],
+      ...['--user', '--mount', '--preserve-credentials'],
     ],
   });
-  // The mount exists only in the namespace of the harness.
-  return `/proc/${engine.harness.processId}/root${engineDirectory}`;
+}
+
+function fillDisk() {
+  const { bavail, bsize } = statfsSync(getMountedPath(''));
+  writeFileSync(getMountedPath('filler'), Buffer.alloc(bavail * bsize), { flag: 'a' });
 }
 
 describeOnLinux('on a full disk', () => {
-  let fillerPath: string;
-
   beforeEach(async () => {
     await engine.setUp();
-    const engineDirectory = await relaunchOnSmallDisk();
+    const engineDirectory = path.dirname(engine.databasePath);
+    mkdirSync(engineDirectory, { recursive: true });
+    mountProcess = spawn('unshare', [
+      ...['--map-root-user', '--mount', 'sh', '-ec'],
+      'mount -t tmpfs -o size=3m tmpfs "$0"; echo mounted; exec cat',
+      engineDirectory,
+    ]);
+    await once(mountProcess.stdout!, 'data');
+    await relaunchOnSmallDisk();
     await engine.setUpButton();
     await engine.createFinishedEvent();
-    const { bavail, bsize } = statfsSync(engineDirectory);
-    fillerPath = path.join(engineDirectory, 'filler');
-    writeFileSync(fillerPath, Buffer.alloc(bavail * bsize));
+    // Saving empties the write-ahead log, whose space the engine could otherwise reuse.
+    await engine.relay.setConfiguration(engine.createConfiguration());
+    fillDisk();
   });
 
-  afterEach(() => engine.tearDown());
-
-  test('a press raises a notification that names the cause', async () => {
-    await Promise.allSettled([engine.pressButton()]);
-
-    expect(await engine.relay.listNotifications()).toMatchObject([
-      { body: expect.stringContaining('storage is full') },
-    ]);
+  afterEach(async () => {
+    mountProcess.kill();
+    await engine.tearDown();
   });
 
-  test('setConfiguration fails with diskFull', async () => {
-    // A smaller write could fit in the rest of the log file's last block.
-    const configuration = engine.createConfiguration({ providerId: 'p'.repeat(4096) });
+  test('200 presses are stored in the reserve, and sent after an eviction', async () => {
+    await engine.relay.setNetworkAvailable(false);
+    for (let index = 0; index < 200; index++) await engine.pressButton();
 
-    const saved = engine.relay.setConfiguration(configuration);
+    await relaunchOnSmallDisk();
 
-    expect(await saved.catch(getStorageErrorCode)).toBe('diskFull');
+    await waitUntil(async () => (await engine.getButtonState())?.pendingCount === 0);
+    expect(engine.endpoint.requests).toHaveLength(201);
   });
 
-  test('the log stays readable and whole', async () => {
-    const events = await engine.listEvents();
+  test('a press that launches the app is stored and sent', async () => {
+    await relaunchOnSmallDisk();
 
-    await Promise.allSettled([engine.pressButton()]);
-
-    expect(await engine.listEvents()).toEqual(events);
+    expect(await engine.pressAndWaitForResult()).toMatchObject({
+      sequence: 2,
+      status: 'delivered',
+    });
   });
 
-  test('presses are delivered in order once there is space', async () => {
-    await Promise.allSettled([engine.pressButton('hold'), engine.pressButton('double')]);
+  describe('whose reserve is used up too', () => {
+    beforeEach(() => {
+      rmSync(getMountedPath('reserve'));
+      fillDisk();
+    });
 
-    rmSync(fillerPath);
-    await engine.relay.advanceClock(10);
+    test('a press raises a notification that names the cause', async () => {
+      await Promise.allSettled([engine.pressButton()]);
 
-    await waitUntil(() => engine.endpoint.requests.length === 3);
-    const receivedTypes = engine.endpoint.requests.map(({ body }) => JSON.parse(body).event);
-    expect(receivedTypes).toEqual(['single', 'hold', 'double']);
+      expect(await engine.relay.listNotifications()).toMatchObject([
+        { body: expect.stringContaining('storage is full') },
+      ]);
+    });
+
+    test('setConfiguration fails with diskFull', async () => {
+      const saved = engine.relay.setConfiguration(engine.createConfiguration(null));
+
+      expect(await saved.catch(getStorageErrorCode)).toBe('diskFull');
+    });
+
+    test('listEvents returns every stored event', async () => {
+      const events = await engine.listEvents();
+
+      await Promise.allSettled([engine.pressButton()]);
+
+      expect(await engine.listEvents()).toEqual(events);
+    });
+
+    test('presses are delivered in order once there is space', async () => {
+      await Promise.allSettled([engine.pressButton('hold'), engine.pressButton('double')]);
+
+      rmSync(getMountedPath('filler'));
+      await engine.relay.advanceClock(10);
+
+      await waitUntil(() => engine.endpoint.requests.length === 3);
+      const receivedTypes = engine.endpoint.requests.map(({ body }) => JSON.parse(body).event);
+      expect(receivedTypes).toEqual(['single', 'hold', 'double']);
+    });
   });
 });

@@ -11,6 +11,7 @@ const secrets = {
   signingKey: 'secret-signing-key',
   path: 'secret-path-segment',
   query: 'secret-query-value',
+  header: 'secret-header-value',
 };
 
 const engine = new EngineFixture();
@@ -24,7 +25,7 @@ const echoServer = createServer((request, response) => {
 });
 
 /** Causes every kind of result, and calls every method that returns text. */
-async function exerciseEngine() {
+async function triggerEveryResult() {
   for (statusCode of [200, 302, 401, 500]) {
     await engine.pressAndWaitForResult();
     await engine.relay.sendTestEvent(buttonId, 'single');
@@ -51,12 +52,13 @@ function findSecrets(text: string) {
 beforeAll(async () => {
   await engine.setUp({ manualClock: true });
   engine.harness.channel.subscribeToMessages((message) => messages.push(message));
-  await engine.setUpButton();
+  await engine.setUpButton({ headersRef: 'b1.headers' });
+  await engine.relay.setSecret('b1.headers', JSON.stringify({ 'X-Gateway': secrets.header }));
   await once(echoServer.listen(0, '127.0.0.1'), 'listening');
   const origin = `https://127.0.0.1:${(echoServer.address() as AddressInfo).port}`;
   await engine.relay.setSecret('b1.url', `${origin}/${secrets.path}?key=${secrets.query}`);
   await engine.relay.setSecret('b1.key', secrets.signingKey);
-  await exerciseEngine();
+  await triggerEveryResult();
 });
 
 afterAll(() => engine.tearDown());

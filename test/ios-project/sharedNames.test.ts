@@ -20,6 +20,12 @@ test('the engine reads the keychain service that expo-secure-store writes', () =
   );
 });
 
+test('the notifier plays the sound that app.json bundles', () => {
+  const fileName = extractMatch(readAdapter('UserNotificationNotifier'), /SoundName\("(.+)"\)/);
+
+  expect(readSource('app.json')).toContain(`"./assets/${fileName}"`);
+});
+
 describe('the Expo module', () => {
   const swiftSource = readAdapter('RelayModule');
   const typeScriptSource = readSource('src/services/device/relayModule.ts');
