@@ -66,6 +66,7 @@ test.each([
   ['a valid header', ['--header', 'X-Key: secret-1']],
   ['a header without a colon', ['--header', 'X-Key=secret-1']],
   ['a repeated header', ['--header', 'X-Key: secret-1', '--header', 'X-Key: secret-2']],
+  ['a misspelled option', ['--headers=X-Key: secret-1']],
   ['an unquoted header', ['--header', 'X-Key:', 'secret-1']],
 ])('the value of %s is not printed', (_, extraArguments) => {
   const { stdout, stderr } = runCreate(extraArguments);

@@ -25,6 +25,15 @@ function validateOptionValues(command: Command): void {
   }
 }
 
+/** commander quotes an unknown `--option=value` whole, and the value can be a secret. */
+function writeRedactedError(message: string, write: (text: string) => void): void {
+  write(message.replace(/^(error: unknown option '[^='\n]*)=.*'/, "$1'"));
+}
+
+for (const command of [createCommand, batchCommand]) {
+  command.configureOutput({ outputError: writeRedactedError });
+}
+
 new Command('npm run setup-code --')
   .description('Create and verify the signed QR codes that set up Button Relay. Works offline.')
   .addCommand(createCommand)
