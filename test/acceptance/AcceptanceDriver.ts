@@ -1,5 +1,5 @@
 import { configure, screen } from '@testing-library/react-native';
-import { AppDriver } from '../app/AppDriver';
+import { AppDriver, van } from '../app/AppDriver';
 import type { EngineFixture } from '../engine/EngineFixture';
 import { createSetupCodeText } from '../support/setupCodes';
 
@@ -23,22 +23,22 @@ export class AcceptanceDriver extends AppDriver {
   }
 
   /** Pairs a button from Home, and stops on the name form with `name` typed. */
-  async pairButton(name = 'Van') {
+  async pairButton(name = 'Van', hardware = van) {
     await this.tapControl('Pair button');
-    await this.holdButtonForPairing();
+    await this.holdButtonForPairing(hardware);
     await this.typeName(name);
   }
 
   /** Pairs a button from Home, and scans `text` for it. */
-  async pairAndScan(text: string, name?: string) {
-    await this.pairButton(name);
+  async pairAndScan(text: string, name?: string, hardware = van) {
+    await this.pairButton(name, hardware);
     await this.tapControl('Scan setup code');
     await this.showCodeToCamera(text);
   }
 
   /** Pairs a button, binds it to the local endpoint, and stops on Button Detail. */
-  async setUpButton(fields: Record<string, unknown> = {}, name?: string) {
-    await this.pairAndScan(this.createCodeText(fields), name);
+  async setUpButton(fields: Record<string, unknown> = {}, name?: string, hardware = van) {
+    await this.pairAndScan(this.createCodeText(fields), name, hardware);
     await this.tapControl('Confirm');
     await screen.findByRole('button', { name: 'Test fire' });
   }
