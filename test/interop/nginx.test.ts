@@ -28,7 +28,7 @@ async function readAccessLog() {
 describe.each(['self-signed', 'wrong-host'])('with a %s certificate', (certificateName) => {
   beforeEach(() => setUpNginx(certificateName));
 
-  test('nginx gets no request, and the press stays queued', async () => {
+  test('nginx receives no request, and the press stays queued', async () => {
     await bindToPath('/hook', ['--token', 'example-token']);
 
     const event = await fixture.pressAndWaitForResult();

@@ -6,7 +6,7 @@ import { readCodeBlocks } from '../docs/markdown';
 import { createSetupCodeText, verifyFields } from '../support/setupCodes';
 import { InteropFixture } from './InteropFixture';
 
-// TypeScript validates a code, and Swift builds its request. These tests hold the two together.
+// TypeScript validates a code, and Swift builds its request. These tests check that they agree.
 
 const fixture = new InteropFixture();
 beforeEach(() => fixture.setUpWithoutTls());
@@ -37,7 +37,7 @@ describe('the URL', () => {
     'https://127.0.0.1:PORT\\@localhost:PORT',
     'https://127.0.0.1:PORT#@localhost:PORT',
     'https://127.0.0.1:PORT?@localhost:PORT',
-  ])('%s goes to the host that the app shows', async (urlPattern) => {
+  ])('%s is sent to the host that the app shows', async (urlPattern) => {
     const url = urlPattern.replaceAll('PORT', new URL(fixture.endpoint.getUrl()).port);
 
     const request = await receiveRequest(createSetupCodeText({ url }));

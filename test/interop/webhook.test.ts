@@ -63,7 +63,7 @@ beforeEach(async () => {
 afterEach(() => fixture.tearDown());
 afterEach(() => webhook.stopServer());
 
-test('a hook that matches the Bearer token gets every body field and the Idempotency-Key', async () => {
+test('an authorized hook receives every body field and the Idempotency-Key', async () => {
   const codeText = fixture.createCode(`${webhook.origin}/hooks/bearer`, ['--token', token]);
   await fixture.bindButton(codeText, 'Tür 🚚');
 
