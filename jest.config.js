@@ -34,6 +34,7 @@ module.exports = {
     createIosProject('acceptance', ['test/acceptance']),
     createNodeProject('engine', ['test/engine']),
     createNodeProject('interop', ['test/interop']),
+    createIosProject('fleet', ['test/fleet']),
     createNodeProject('browser', ['test/browser']),
     createNodeProject('ios-project', ['test/ios-project']),
   ],

@@ -48,7 +48,7 @@ export const setupCodeFields: (FieldReference & { isRequired: boolean })[] = [
   {
     name: 'headers',
     isRequired: false,
-    description: 'Object of up to 16 extra headers with printable ASCII values. Not for secrets.',
+    description: 'Object of up to 16 extra headers with printable ASCII values, stored as secrets.',
   },
   {
     name: 'body_template',
@@ -59,7 +59,8 @@ export const setupCodeFields: (FieldReference & { isRequired: boolean })[] = [
   {
     name: 'accept_redirect',
     isRequired: false,
-    description: 'If true, a 302 or 303 counts as delivered.',
+    description:
+      'If true, a 302 or 303 counts as delivered. If a host name, only one to that host does.',
   },
   {
     name: 'ttl_seconds',
@@ -67,10 +68,31 @@ export const setupCodeFields: (FieldReference & { isRequired: boolean })[] = [
     description: 'Seconds until an unsent press expires, from 5 to 86,400 (the default).',
   },
   {
+    name: 'retry_until_expiry',
+    isRequired: false,
+    description: 'If true, neither an outage nor a 404 fails a press before it expires.',
+  },
+  {
     name: 'send_single_on_release',
     isRequired: false,
     description:
       'If true, a single press is sent on release, up to 500 ms sooner. Not with double.',
+  },
+  {
+    name: 'preconnect_path',
+    isRequired: false,
+    description:
+      'Path, such as /health, that gets a HEAD without credentials at button down, to connect early.',
+  },
+  {
+    name: 'button_name',
+    isRequired: false,
+    description: 'Default name of the button, 1 to 40 characters.',
+  },
+  {
+    name: 'send_test_on_confirm',
+    isRequired: false,
+    description: 'If true, Confirm sends a test.',
   },
 ];
 
