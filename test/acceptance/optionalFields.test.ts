@@ -29,7 +29,9 @@ test('the confirmation sheet mentions each field that changes what a press does'
     }),
   );
 
-  expect(await screen.findByText(/within 30 seconds fails/)).toBeVisible();
+  await app.tapControl(/^Options/);
+
+  expect(screen.getByText(/within 30 seconds fails/)).toBeVisible();
   expect(screen.getByText(/Two quick presses send two events/)).toBeVisible();
   expect(screen.getByText(/provider's own message/)).toBeVisible();
   expect(screen.getByText(/redirect from the server counts as delivered/)).toBeVisible();

@@ -95,7 +95,7 @@ export class FakeRelay implements RelayChannel {
         queue.drainQueue();
       },
       setSecret: ({ key, value }: { key: string; value: string }) => store.secrets.set(key, value),
-      listNotifications: () => status.listNotifications(),
+      listNotifications: () => status.notifications,
       listSecrets: () => Object.fromEntries(store.secrets),
     };
   }

@@ -11,7 +11,7 @@ export class FakeStatus {
   isNetworkAvailable = true;
   private readonly results: Record<string, (DeliveryProblem | null)[]> = {};
   private outstandingRecords: EventRecord[] = [];
-  private readonly notifications: { record: EventRecord; body: string; shownAt: number }[] = [];
+  readonly notifications: (ShownNotification & { shownAt: number })[] = [];
 
   constructor(private readonly store: FakeConfigurationStore) {}
 
@@ -56,11 +56,21 @@ export class FakeStatus {
     const { type, buttonId, buttonName } = record.event;
     if (type === 'test' || record.problem?.errorCode === 'cancelled') return;
     this.outstandingRecords.push(record);
-    const last = this.notifications.findLast((other) => other.record.event.buttonId === buttonId);
+    const last = this.notifications.findLast((other) => other.buttonId === buttonId);
     if (last && Date.now() - last.shownAt < notificationIntervalMs) return;
     if (!this.store.configuration?.settings.notifyOnFailure) return;
-    const body = `${buttonName}: ${createResult(record.problem ?? {}).error}`;
-    this.notifications.push({ record, body, shownAt: Date.now() });
+    if (last) last.isVisible = false;
+    this.notifications.push({
+      id: `failure.${buttonId}`,
+      title: 'Press not delivered',
+      body: `${buttonName}: ${createResult(record.problem ?? {}).error}`,
+      eventId: record.event.id,
+      buttonId,
+      sound: 'standard',
+      isTimeSensitive: true,
+      isVisible: true,
+      shownAt: Date.now(),
+    });
   }
 
   listFailures(buttonId?: string): EventRecord[] {
@@ -69,17 +79,8 @@ export class FakeStatus {
 
   dismissFailures(isSelected: (record: EventRecord) => boolean): void {
     this.outstandingRecords = this.outstandingRecords.filter((record) => !isSelected(record));
-  }
-
-  listNotifications(): ShownNotification[] {
-    return this.notifications.map(({ record, body }) => ({
-      id: record.event.id,
-      title: 'Press not delivered',
-      body,
-      eventId: record.event.id,
-      sound: 'standard',
-      isTimeSensitive: true,
-      isVisible: this.outstandingRecords.includes(record),
-    }));
+    for (const notification of this.notifications) {
+      notification.isVisible &&= this.listFailures(notification.buttonId).length > 0;
+    }
   }
 }

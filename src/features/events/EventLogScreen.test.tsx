@@ -220,6 +220,16 @@ describe('a log of 120 events', () => {
     expect(screen.getByTestId('event-list').props.data).toHaveLength(100);
   });
 
+  test('re-renders no row when a reload finds no change', async () => {
+    app.phone.SymbolImage.mockClear();
+
+    await app.setAppState('active');
+
+    // Only Van's row on Home draws the symbol of a delivered event again.
+    const drawnSymbols = app.phone.SymbolImage.mock.calls.map(([{ name }]) => name);
+    expect(drawnSymbols.filter((name) => name === 'checkmark.circle.fill')).toHaveLength(1);
+  });
+
   test('re-renders one row for one changed event', async () => {
     const [, event] = await app.relay.listEvents({ limit: 2 });
     app.phone.SymbolImage.mockClear();

@@ -14,11 +14,10 @@ interface EventRowProps {
   showsButtonName?: boolean;
 }
 
-/** Memoized, so that one changed event renders one row. */
-export const EventRow = memo(function EventRow({
-  event,
-  showsButtonName,
-}: EventRowProps): ReactNode {
+/** Props are compared by value, so that a reloaded list renders only the rows that changed. */
+export const EventRow = memo(EventRowContent, (a, b) => JSON.stringify(a) === JSON.stringify(b));
+
+function EventRowContent({ event, showsButtonName }: EventRowProps): ReactNode {
   const typeLabel = eventTypeLabels[event.type];
   const status = eventStatusLabels[event.status];
   const time = formatTime(event.occurredAt);
@@ -51,4 +50,4 @@ export const EventRow = memo(function EventRow({
       {cause !== undefined && <AppText variant="footnote">{cause}</AppText>}
     </ListRow>
   );
-});
+}

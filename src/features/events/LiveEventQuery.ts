@@ -39,8 +39,8 @@ export class LiveEventQuery {
     this.onResultChanged = onResultChanged;
     this.reloadEvents();
     return this.relay.subscribeToEvents((changes) => {
+      void this.queue.runTask(() => this.applyChanges(changes));
       if (changes.hasUnlistedChanges) this.reloadEvents();
-      else void this.queue.runTask(() => this.applyChanges(changes));
     });
   };
 
@@ -61,7 +61,7 @@ export class LiveEventQuery {
     });
   };
 
-  /** Uses the listed events as they are, so the cost of a change does not grow with `limit`. */
+  /** Merges the listed events, so that one change does not read all `limit` events again. */
   private async applyChanges({ changedEvents, deletedEventIds }: EventChanges): Promise<void> {
     const { events, status } = this.result;
     if (status === 'failed') return this.reloadEvents();
