@@ -1,7 +1,8 @@
 import { Stack } from 'expo-router';
 import { useAtom } from 'jotai';
-import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
+import type { RelayEvent } from '../../../modules/relay';
 import { ListGroup } from '../../ui/ListGroup';
 import { StatusHeader } from '../../ui/StatusHeader';
 import { metrics } from '../../ui/theme';
@@ -36,6 +37,16 @@ export function EventLogScreen(): ReactNode {
 function EventList({ filter, header }: { filter: EventFilter; header: ReactElement }): ReactNode {
   const { events, status, reloadEvents, loadNextPage } = useEvents(filter, pageSize);
   const isLoaded = status === 'loaded';
+  const lastIndex = isLoaded ? events.length - 1 : undefined;
+  // With `strictMode` and the same `renderItem`, FlatList renders only the cells that changed.
+  const renderItem = useCallback(
+    ({ item: event, index }: ListRenderItemInfo<RelayEvent>) => (
+      <ListGroup isFirst={index === 0} isLast={index === lastIndex}>
+        <EventRow event={event} showsButtonName />
+      </ListGroup>
+    ),
+    [lastIndex],
+  );
 
   return (
     <FlatList
@@ -44,11 +55,8 @@ function EventList({ filter, header }: { filter: EventFilter; header: ReactEleme
       contentInsetAdjustmentBehavior="automatic"
       data={events}
       keyExtractor={(event) => event.id}
-      renderItem={({ item: event, index }) => (
-        <ListGroup isFirst={index === 0} isLast={isLoaded && index === events.length - 1}>
-          <EventRow event={event} showsButtonName />
-        </ListGroup>
-      )}
+      renderItem={renderItem}
+      strictMode
       onEndReached={loadNextPage}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}

@@ -1,6 +1,6 @@
 import { router, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useButtonSummaries, usePhoneState } from '../../store/selectors';
+import { useButtons, useButtonSummaries, usePhoneState } from '../../store/selectors';
 import { ActionButton, ActionStack } from '../../ui/ActionButton';
 import { ButtonIllustration } from '../../ui/ButtonIllustration';
 import { ListGroup } from '../../ui/ListGroup';
@@ -18,9 +18,8 @@ import { OverallStatus } from './OverallStatus';
 const screenOptions = { headerRight: () => <HomeToolbar /> };
 
 export function HomeScreen(): ReactNode {
-  const buttons = useButtonSummaries();
   const { bluetoothState } = usePhoneState();
-  const isEmpty = buttons.length === 0;
+  const isEmpty = useButtons().length === 0;
 
   return (
     <Screen>
@@ -31,13 +30,9 @@ export function HomeScreen(): ReactNode {
         <>
           <ActionStack>
             <HomeBanners />
-            <OverallStatus buttons={buttons} />
+            <OverallStatus />
           </ActionStack>
-          <Section title="Buttons">
-            {buttons.map((button) => (
-              <ButtonRow key={button.id} button={button} />
-            ))}
-          </Section>
+          <ButtonList />
         </>
       )}
       <ActionStack>
@@ -70,6 +65,17 @@ function HomeToolbar(): ReactNode {
         onPress={() => router.navigate('/settings')}
       />
     </Toolbar>
+  );
+}
+
+function ButtonList(): ReactNode {
+  const buttons = useButtonSummaries();
+  return (
+    <Section title="Buttons">
+      {buttons.map((button) => (
+        <ButtonRow key={button.id} button={button} />
+      ))}
+    </Section>
   );
 }
 

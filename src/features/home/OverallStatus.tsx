@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { usePhoneState, type ButtonSummary } from '../../store/selectors';
+import { useButtonSummaries, usePhoneState } from '../../store/selectors';
 import { StatusCard } from '../buttons/StatusCard';
 import { listDeliveryStatuses } from '../buttons/deliveryStatus';
 
 /** Leads with a count when the most urgent problem does not cover every button that has one. */
-export function OverallStatus({ buttons }: { buttons: ButtonSummary[] }): ReactNode {
+export function OverallStatus(): ReactNode {
+  const buttons = useButtonSummaries();
   const { storageError } = usePhoneState();
   const statuses = listDeliveryStatuses(buttons, storageError);
   // Being offline is a problem of the phone, so it does not count a button that has no other.
