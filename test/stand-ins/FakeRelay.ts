@@ -34,10 +34,11 @@ export class FakeRelay implements RelayChannel {
   });
   private readonly status = new FakeStatus(this.store);
   private readonly queue: FakeDeliveryQueue;
-  private emittedDeviceStateJson = '';
+  private emittedDeviceStateJson: string;
 
   constructor(postRequest: PostRequest = postToLoopback) {
     this.queue = new FakeDeliveryQueue(this.store, this.eventLog, this.status, postRequest);
+    this.emittedDeviceStateJson = JSON.stringify(this.getDeviceState());
     const methods = this.createMethods();
     Object.entries(methods).forEach(([name, method]) => this.rpcServer.addMethod(name, method));
   }
