@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { formatTime } from '../../src/ui/format';
 import { gate, van } from '../app/AppDriver';
 import { EngineFixture } from '../engine/EngineFixture';
@@ -180,7 +180,7 @@ describe('offline', () => {
     await app.setNetworkAvailable(true);
 
     await findControl(/^Single press, Van, Sending/);
-    expect(screen.queryAllByText(/no internet connection/)).toHaveLength(0);
+    await waitFor(() => expect(screen.queryAllByText(/no internet connection/)).toHaveLength(0));
   });
 
   test('Home shows the deadline that ttl_seconds gives a press', async () => {
