@@ -116,6 +116,9 @@ export class AppStore {
 
   private writeDeviceState({ buttons, ...phoneState }: DeviceState): void {
     this.deviceStateVersion += 1;
-    this.store.setPartialValues({ ...phoneState, buttonStates: buttons });
+    // The engine reports no buttons while it cannot read its database. They still exist.
+    const isUnreadable = phoneState.storageError !== null && buttons.length === 0;
+    const buttonStates = isUnreadable ? this.store.getValue('buttonStates') : buttons;
+    this.store.setPartialValues({ ...phoneState, buttonStates });
   }
 }

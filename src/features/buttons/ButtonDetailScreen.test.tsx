@@ -179,6 +179,18 @@ test('a button that is deleted while its screen is open shows the removal messag
   expect(screen.getByText('This button was removed')).toBeVisible();
 });
 
+test('a button whose status the engine cannot read shows the storage error', async () => {
+  await openBoundButton();
+
+  await app.emitNotification('deviceStateChanged', {
+    bluetoothState: 'poweredOn',
+    storageError: 'ioError',
+    buttons: [],
+  });
+
+  expect(screen.getByRole('heading', { name: "Presses can't be saved" })).toBeVisible();
+});
+
 test('Unbind endpoint keeps the button', async () => {
   await openBoundButton();
 
