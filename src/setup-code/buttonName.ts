@@ -3,7 +3,7 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 export const maxButtonNameLength = 40;
 // One character can hold any number of combining marks. The longest emoji has 15 code units.
 const maxCodeUnitCount = maxButtonNameLength * 16;
-// Dictation leaves U+FFFC behind, and TinyBase reserves both it and U+FFFD.
+// Dictation inserts U+FFFC, and a decoding error U+FFFD.
 const separatorPattern = /[\s\p{Cc}\ufffc\ufffd]+/gu;
 // U+2800 is the blank Braille cell.
 const invisibleCharacterPattern = /[\p{Default_Ignorable_Code_Point}\p{Cf}\u2800]/gu;

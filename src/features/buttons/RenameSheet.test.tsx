@@ -65,14 +65,20 @@ test.each([
   expect(await readSavedName()).toBe('Van');
 });
 
-test('a failed save shows the save-failure alert and keeps the typed name', async () => {
-  app.channel.failMethod('setConfiguration');
-  await app.typeName('Truck');
+describe('a failed save', () => {
+  beforeEach(async () => {
+    app.channel.failMethod('setConfiguration');
+    await app.typeName('Truck');
+    await app.tapControl('Save');
+  });
 
-  await app.tapControl('Save');
+  test('shows the save-failure alert', () => {
+    expect(app.phone.dialogs.showAlert).toHaveBeenCalledWith(saveFailureAlert);
+  });
 
-  expect(app.phone.dialogs.showAlert).toHaveBeenCalledWith(saveFailureAlert);
-  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Truck');
+  test('keeps the typed name', () => {
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Truck');
+  });
 });
 
 test('Cancel, then Keep editing, keeps the typed name', async () => {

@@ -130,7 +130,7 @@ describe('a log with failures', () => {
     expect(listRows()).toHaveLength(3);
   });
 
-  test('"Resend all failed" leaves no failure when the server accepts them', async () => {
+  test('events that are resent and delivered leave the "Failures only" list', async () => {
     await app.setSwitch('Failures only', true);
 
     await app.tapControl('Resend all failed');
@@ -169,7 +169,7 @@ describe('a log with failures', () => {
     },
   );
 
-  test('"Clear log" keeps only the waiting events', async () => {
+  test('"Clear log" removes the rows of the deleted events only', async () => {
     await app.setNetworkAvailable(false);
     await app.pressButton('double');
 
