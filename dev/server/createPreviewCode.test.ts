@@ -7,11 +7,11 @@ test.each([
   ['valid', { isAccepted: true }],
   ['tampered', { reason: 'invalid_signature' }],
   ['hostile', { reason: 'invalid_signature' }],
-])('a bound button gives the next %s code the verdict %j', (kind, expectedVerdict) => {
+])('a rebind with the next %s code has the result %j', (kind, expectedResult) => {
   const { setupCode } = verifySetupCode(createPreviewCode('valid', url, 1), new Date(), null);
   const binding = { ...setupCode, signingKey: setupCode.secrets.signingKey };
 
-  const verdict = verifySetupCode(createPreviewCode(kind, url, 2), new Date(), binding);
+  const result = verifySetupCode(createPreviewCode(kind, url, 2), new Date(), binding);
 
-  expect(verdict).toMatchObject(expectedVerdict);
+  expect(result).toMatchObject(expectedResult);
 });

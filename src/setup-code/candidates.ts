@@ -1,6 +1,6 @@
 // Inside a string, a line break may or may not stand for a space, and a typographic character may
 // or may not be the signer's own. This module lists the possible originals; the signature decides.
-import { removeInvisibleCharacters, repairSyntax, type ObjectText } from './objectText';
+import { normalizeSyntax, removeInvisibleCharacters, type ObjectText } from './objectText';
 
 type Substitution = [altered: string, original: string];
 
@@ -21,7 +21,7 @@ export function* generateCandidates(object: ObjectText): Generator<string> {
   );
   // First, each kind of alteration is undone everywhere or nowhere.
   let texts = listUnwrappedTexts(object)
-    .map(repairSyntax)
+    .map(normalizeSyntax)
     .flatMap((text) => [text, removeInvisibleCharacters(text)]);
   for (const [altered, original] of substitutions) {
     texts = texts.flatMap((text) => [text, text.replaceAll(altered, original)]);

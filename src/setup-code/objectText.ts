@@ -66,18 +66,18 @@ export function removeInvisibleCharacters(text: string): string {
 }
 
 /** Straightens the quotes that are JSON syntax, and removes the whitespace outside strings. */
-export function repairSyntax(text: string): string {
+export function normalizeSyntax(text: string): string {
   return text.replace(
     stringOrGapPattern,
     (_match, straightContent?: string, curlyContent?: string) => {
       const content = straightContent ?? curlyContent;
       if (content === undefined) return '';
-      return `"${content.replace(escapeSequencePattern, repairEscapeSequence)}"`;
+      return `"${content.replace(escapeSequencePattern, normalizeEscapeSequence)}"`;
     },
   );
 }
 
-function repairEscapeSequence(sequence: string): string {
+function normalizeEscapeSequence(sequence: string): string {
   const character = sequence.slice(-1);
   return `\\${curlyQuotes.includes(character) ? '"' : character}`;
 }

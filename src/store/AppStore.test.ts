@@ -30,7 +30,7 @@ test('a failed update does not affect the next one', async () => {
   await appStore.loadFromEngine();
   app.channel.failMethod('setConfiguration');
   await expect(addRetentionDay()).rejects.toThrow('diskFull');
-  app.channel.restoreMethod('setConfiguration');
+  app.channel.clearMethodFailure('setConfiguration');
 
   await addRetentionDay();
 

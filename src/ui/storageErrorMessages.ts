@@ -8,7 +8,7 @@ export const storageErrorMessages: Record<StorageErrorCode, string> = {
   ioError: "This iPhone's storage isn't responding. Try again, or restart the iPhone.",
 };
 
-/** Says what to do about a rejected action. The error's own text is technical, and never shown. */
+/** Returns the recovery message for `error`, whose own text is technical and never shown. */
 export function getErrorMessage(error: unknown): string {
   const storageError = getStorageErrorCode(error);
   return storageError ? storageErrorMessages[storageError] : 'Try again.';

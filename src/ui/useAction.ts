@@ -4,7 +4,7 @@ import { getErrorMessage } from './storageErrorMessages';
 
 export const saveFailureTitle = "Couldn't save. Nothing was changed.";
 
-/** Returns a function that tells the user about a failed action, under `title`. */
+/** Returns a function that shows an alert with `title` and the recovery message for an error. */
 export function useErrorAlert(title: string): (error: unknown) => void {
   const { dialogs } = useServices();
   return (error) => void dialogs.showAlert({ title, message: getErrorMessage(error) });

@@ -37,7 +37,7 @@ describe('someone who was handed a button and a card', () => {
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeVisible();
   });
 
-  test('is told why a press before the scan failed', async () => {
+  test('sees the failure cause of a press before the scan', async () => {
     await app.pairButton();
     await app.tapControl('Later');
     await app.tapControl('Event Log');

@@ -42,7 +42,7 @@ export class InterceptingChannel implements RelayChannel {
     this.storageErrors.set(method, storageError);
   }
 
-  restoreMethod(method: string) {
+  clearMethodFailure(method: string) {
     this.storageErrors.delete(method);
   }
 

@@ -99,7 +99,7 @@ describe(`after ${rotationCount} rotations with lost responses, concurrent tests
     expect(httpStatus).toBe(200);
   });
 
-  test("the receiver knows the phone's signing key", async () => {
+  test("the receiver has stored the phone's signing key", async () => {
     const [{ binding }] = (await phone.relay.getConfiguration()).buttons;
     const signingKey = (await phone.relay.listSecrets())[binding.signingKeyRef];
     const button = receiver.readLog('secrets.log').at(-1);

@@ -27,7 +27,7 @@ Expiry    30 s
   });
 });
 
-test('a rejection is explained, with exit status 1', () => {
+test('a rejection prints its reason, with exit status 1', () => {
   expect(runVerify(createSetupCodeText({ url: 'http://a.example/' }))).toMatchObject({
     status: 1,
     stdout: 'Rejected (invalid_url): url must start with https://\n',
@@ -50,7 +50,7 @@ test('a code inside a greeting is accepted', () => {
   expect(runVerify(`Hello,\n${createSetupCodeText()}\nRegards`).status).toBe(0);
 });
 
-test('--json prints only the verdict', () => {
+test('--json prints only the verification result', () => {
   expect(runVerify(createSetupCodeText(), ['--json'])).toMatchObject({
     status: 0,
     stdout: '{"verdict": "accepted"}\n',

@@ -1,4 +1,4 @@
-// Puts the engine's `ButtonState` into words. Whether something is wrong is the engine's decision.
+// Maps each `ButtonState` to titles and messages. Only the engine derives its problems.
 import type { StorageErrorCode } from '../../../modules/relay';
 import type { ButtonSummary } from '../../store/selectors';
 import { statusIcons, type IconStyle } from '../../ui/Icon';
@@ -125,7 +125,7 @@ function getHealthyCondition(buttons: ButtonSummary[]): Condition {
   return { kind: buttons.some((button) => button.hasDelivered) ? 'delivering' : 'ready' };
 }
 
-/** Returns a status for each distinct problem of `buttons`, or one that says there is none. */
+/** Returns a status for each distinct problem of `buttons`, or else one healthy status. */
 export function listDeliveryStatuses(
   buttons: ButtonSummary[],
   storageError: StorageErrorCode | null,

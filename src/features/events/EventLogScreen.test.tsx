@@ -200,7 +200,7 @@ describe('a log with failures', () => {
   test('a page that failed to load can be tried again', async () => {
     app.channel.failMethod('listEvents', 'ioError');
     await app.setSwitch('Failures only', true);
-    app.channel.restoreMethod('listEvents');
+    app.channel.clearMethodFailure('listEvents');
 
     await app.tapControl('Try again');
 

@@ -6,7 +6,7 @@ import { useAction } from '../../ui/useAction';
 import { exportLog } from './exportLog';
 import { useEvents } from './useEvents';
 
-/** Both actions cover the whole log, whatever the filter. */
+/** Both actions ignore the log's filter. */
 export function LogToolbar(): ReactNode {
   const { relay, dialogs, system } = useServices();
   const isLogEmpty = useEvents({}, 1).events.length === 0;

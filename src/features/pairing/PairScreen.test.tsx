@@ -11,7 +11,7 @@ beforeEach(() => {
 describe('while scanning', () => {
   beforeEach(() => app.openApp('/pair'));
 
-  test('tells the user to hold the button for 7 seconds', () => {
+  test('shows "Hold for 7 seconds"', () => {
     expect(screen.getByText('Hold for 7 seconds')).toBeVisible();
   });
 
@@ -92,7 +92,7 @@ describe('the Bluetooth permission', () => {
     expect(app.channel.listCalls('startPairing')).toHaveLength(0);
   });
 
-  test('is explained while its prompt is open', async () => {
+  test('has an instruction on screen while its prompt is open', async () => {
     await app.relay.setBluetoothState('unknown');
 
     await app.openApp('/pair');
@@ -171,7 +171,7 @@ describe('when a paired button cannot be saved', () => {
   });
 
   test('Retry saves it without another hold', async () => {
-    app.channel.restoreMethod('setConfiguration');
+    app.channel.clearMethodFailure('setConfiguration');
 
     await app.tapControl('Retry');
 

@@ -100,7 +100,7 @@ function getBadge(button: ButtonConfiguration | undefined, canChoose: boolean): 
       message: `It replaces the code of ${button.name}, and is from the same provider.`,
     };
   }
-  // A first scan proves only that the code is intact, so its badge never says "verified".
+  // A first scan proves only that the code is intact, so its badge never shows "verified".
   return {
     icon: { symbol: 'questionmark.circle.fill', color: 'waiting' },
     title: 'New provider',

@@ -22,7 +22,7 @@ test('the sheet shows the host, the enabled events and the target button', async
   expect(screen.getByLabelText('Button, Van')).toBeVisible();
 });
 
-test('the badge of a first scan says "New provider", never "verified"', async () => {
+test('the badge of a first scan shows "New provider", never "verified"', async () => {
   await app.openScannedCode(createSetupCodeText());
 
   expect(screen.getByText('New provider')).toBeVisible();
@@ -230,7 +230,7 @@ describe('with a valid code', () => {
   test('Confirm works again after a failed save', async () => {
     app.channel.failMethod('setConfiguration');
     await app.tapControl('Confirm');
-    app.channel.restoreMethod('setConfiguration');
+    app.channel.clearMethodFailure('setConfiguration');
 
     await app.tapControl('Confirm');
 

@@ -9,7 +9,7 @@ import {
 } from '../../setup-code';
 import { readBindingSecrets } from '../buttons/bindingSecrets';
 
-/** What the user is told. `stale_version` does not say whose code it is, so it is no cause. */
+/** Selects the rejection message. `stale_version` becomes `already_applied` or `not_an_update`. */
 export type RejectionCause =
   | Exclude<Rejection['reason'], 'stale_version'>
   | 'not_a_setup_code'

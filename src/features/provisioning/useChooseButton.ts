@@ -12,7 +12,7 @@ export function openPairSheet(): void {
   router.navigate('/confirm/pair');
 }
 
-/** Stored names can be duplicates, which only the serial tells apart. */
+/** Stored names can be duplicates, so such a label includes the masked serial. */
 function getButtonLabel(
   { id, name, serial }: ButtonConfiguration,
   buttons: ButtonConfiguration[],

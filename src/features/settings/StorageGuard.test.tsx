@@ -11,7 +11,7 @@ beforeEach(async () => {
 async function openWithStorageError(storageError) {
   app.channel.failMethod('getConfiguration', storageError);
   await app.openApp();
-  app.channel.restoreMethod('getConfiguration');
+  app.channel.clearMethodFailure('getConfiguration');
 }
 
 describe.each([
